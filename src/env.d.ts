@@ -1,0 +1,14 @@
+/// <reference types="expo/types" />
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
+
+// The React Native build of the SDK exports this, but its published types leave it out.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
+
+// Phosphor's icon sources pass a class name to the SVG.
+declare module 'react-native-svg' {
+  interface SvgProps {
+    className?: string;
+  }
+}

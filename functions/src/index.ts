@@ -1,0 +1,1 @@
+export { enterWorkspace } from './auth/enterWorkspace';

@@ -1,0 +1,5 @@
+import express, { type Express } from 'express';
+
+export function playground(): Express {
+  return express().disable('x-powered-by');
+}

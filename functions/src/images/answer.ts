@@ -1,0 +1,14 @@
+import type { Response } from 'express';
+import { Refusal } from '../../../domain/refusals';
+import { readImage, type ImagePlace } from './store';
+
+/** For a caller whose right to the image has been checked. */
+export async function answerWithImage(response: Response, place: ImagePlace): Promise<void> {
+  const image = await readImage(place);
+  if (!image) throw new Refusal('notFound');
+  response
+    // The browser's own cache would outlive a sign-out and an erasure.
+    .set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' })
+    .type(image.contentType)
+    .end(image.bytes);
+}

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Channel } from '../../domain/records';
+import type { Channel } from '../../domain/fields';
 import { ChannelIcon } from './ChannelIcon';
 import { faceSvg } from './face';
 import { SvgPicture } from './SvgPicture';
@@ -25,7 +25,9 @@ export const Avatar = memo(function Avatar({ seed, uri, size = 44, channel }: Pr
     <View aria-hidden style={{ width: size, height: size }}>
       <View style={styles.disc}>
         <SvgPicture svg={face} size={size} />
-        {uri ? <Image source={uri} recyclingKey={uri} alt="" style={StyleSheet.absoluteFill} /> : null}
+        {uri ? (
+          <Image source={uri} recyclingKey={uri} alt="" style={StyleSheet.absoluteFill} />
+        ) : null}
       </View>
       {channel && (
         <View style={[styles.channel, { backgroundColor: colors[channel] }]}>

@@ -3,7 +3,7 @@ import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { GlobeSimpleIcon } from 'phosphor-react-native/src/icons/GlobeSimple';
 import { WechatLogoIcon } from 'phosphor-react-native/src/icons/WechatLogo';
 import type { ReactElement } from 'react';
-import type { Channel } from '../../domain/records';
+import type { Channel } from '../../domain/fields';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
 

@@ -40,7 +40,11 @@ export function Field({
           invalid={Boolean(error)}
           aria-describedby={note ? noteId : undefined}
           accessibilityHint={note}
-          style={[input.multiline && styles.multiline, Boolean(trailing) && styles.shortened, style]}
+          style={[
+            input.multiline && styles.multiline,
+            Boolean(trailing) && styles.shortened,
+            style,
+          ]}
           {...input}
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

@@ -31,4 +31,12 @@ export { useBottomInset, useWide } from './layout';
 export { MOTION } from './motion';
 export { choose, confirm } from './questions';
 export { themedStyles, useTheme } from './theme';
-export { COLUMN_WIDTH, radius, space, TOUCH_TARGET, typography, type ColorName, type Tone } from './tokens';
+export {
+  COLUMN_WIDTH,
+  radius,
+  space,
+  TOUCH_TARGET,
+  typography,
+  type ColorName,
+  type Tone,
+} from './tokens';

@@ -1,0 +1,10 @@
+export {
+  closeDetail,
+  goBack,
+  openConversation,
+  openDetail,
+  showCustomer,
+  useOpenDetailId,
+} from './details';
+export { usePaneVisible, useViewParams } from './pane';
+export { useShortcut } from './useShortcut';

@@ -15,6 +15,7 @@ export const REFUSALS = {
   sameAgent: 'That agent already has this conversation',
   reopenExpired: 'Closed more than 72 hours ago',
   newerConversation: 'This customer has a newer conversation',
+  customerBlocked: 'This customer is blocked',
 
   shortcutTaken: 'This shortcut is already in use',
   tagTaken: 'A tag with this name already exists',

@@ -1,1 +1,7 @@
 export { enterWorkspace } from './auth/enterWorkspace';
+export * from './conversations/callables';
+export { images } from './images';
+export { handOverConversations } from './routing/handOverConversations';
+export { onAgentUpdated } from './triggers/onAgentUpdated';
+export { onMessageCreated } from './triggers/onMessageCreated';
+export { sweep } from './triggers/sweep';

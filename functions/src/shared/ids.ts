@@ -18,6 +18,6 @@ export function customerIdOf(workspaceId: string, channel: Channel, channelUserI
   return derivedId('customer', workspaceId, channel, channelUserId);
 }
 
-export function inboundMessageIdOf(customerId: string, channelMessageId: string): string {
-  return derivedId('message', customerId, channelMessageId);
+export function inboundMessageIdOf(customerId: string, channelMessageId: string, part = 0): string {
+  return derivedId('message', customerId, channelMessageId, part);
 }

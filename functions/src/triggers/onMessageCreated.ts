@@ -1,0 +1,22 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { FUNCTIONS_REGION } from '../../../domain/callables';
+import { Message } from '../../../domain/message';
+import { notifyAgent } from '../push/notifyAgent';
+import { toStored } from '../shared/records';
+import { runAll } from '../shared/runAll';
+
+// Triggers repeat and come out of order, so each of these is safe to run again.
+const FOLLOW_UPS = [notifyAgent];
+
+export const onMessageCreated = onDocumentCreated(
+  {
+    document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}',
+    region: FUNCTIONS_REGION,
+    timeoutSeconds: 120,
+    retry: true,
+  },
+  async ({ params, data }) => {
+    const message = toStored(Message, data)?.data;
+    if (message) await runAll(FOLLOW_UPS.map((follow) => follow(params.workspaceId, message)));
+  },
+);

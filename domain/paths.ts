@@ -43,7 +43,10 @@ export const paths = {
   events: collection('events'),
   event: record('events'),
   reports: collection('reports'),
+  report: record('reports'),
+  reportStatus: collection('status/reports'),
   erasures: collection('erasures'),
+  erasure: record('erasures'),
   sweepStatus: collection('status/sweep'),
 
   // No client can read these.
@@ -53,5 +56,6 @@ export const paths = {
   token: record('tokens'),
   lease: record('leases'),
   rateCounter: record('rateCounters'),
+  shelf: record('shelves'),
   searchIndex: collection('searchIndex'),
 };

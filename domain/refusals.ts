@@ -18,6 +18,11 @@ export const REFUSALS = {
   customerBlocked: 'This customer is blocked',
 
   shortcutTaken: 'This shortcut is already in use',
+  fileTooLarge: 'The file is over 5 MB',
+  tooManyRows: 'The file has more than 5,000 rows',
+  unreadableFile: 'This file could not be read. Save it as CSV or .xlsx',
+  noHeader:
+    'No header row found. Name the columns “shortcut” and “text” for phrases, or “title”, “body” and “category” for knowledge',
   tagTaken: 'A tag with this name already exists',
   tooManyTags: 'The list of tags is full',
   channelNotSetUp: 'Fill in this channel’s details first',

@@ -40,7 +40,8 @@ export function customerAfter(
     ...ids,
     ...nameAfter(known, inbound, ids.id),
     avatarUrl: inbound.avatarUrl ?? known?.avatarUrl ?? null,
-    lastSeq: (known?.lastSeq ?? 0) + 1,
+    // Numbers start from the clock, so a widget's cursor from before an erasure lies behind them.
+    lastSeq: (known?.lastSeq ?? now.getTime()) + 1,
     burst: inbound.mostPerMinute ? burstAfter(known?.burst, now) : null,
   };
 }

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import type { Conversation } from '../../../domain/conversation';
 import type { WorkspaceEvent } from '../../../domain/event';
 import { paths } from '../../../domain/paths';
@@ -15,7 +16,9 @@ export function recordEvent(
   facts: EventFacts,
 ): void {
   const id = derivedId('event', facts.type, key);
-  writer.set(db.doc(paths.event(workspaceId, id)), { id, ...facts });
+  // Adding 0 marks a new event as not yet in the reports, and leaves a repeat's mark as it was.
+  const event = { id, ...facts, countedIn: FieldValue.increment(0) };
+  writer.set(db.doc(paths.event(workspaceId, id)), event, { merge: true });
 }
 
 export function recordConversationEvent(

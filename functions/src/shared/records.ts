@@ -4,6 +4,7 @@ import type {
   DocumentSnapshot,
   Precondition,
   Query,
+  SetOptions,
   Transaction,
 } from 'firebase-admin/firestore';
 import * as v from 'valibot';
@@ -13,7 +14,7 @@ import { db } from './firebase';
 /** What a batch and a transaction have in common. */
 export interface Writer {
   create(ref: DocumentReference, data: DocumentData): unknown;
-  set(ref: DocumentReference, data: DocumentData): unknown;
+  set(ref: DocumentReference, data: DocumentData, options: SetOptions): unknown;
   update(ref: DocumentReference, data: DocumentData, precondition?: Precondition): unknown;
 }
 

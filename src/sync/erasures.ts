@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+import { Id, Instant } from '../../domain/fields';
+import { paths } from '../../domain/paths';
+import { listenToQuery } from './listen';
+import type { QuerySpec } from './query';
+import { defineCopy, forgetCustomer } from './savedCopy';
+import type { Session } from './session';
+import { createSignal, type Stop } from './signal';
+
+const Erasure = v.object({ customerId: Id, at: Instant });
+type Erasure = v.InferOutput<typeof Erasure>;
+
+const appliedUpTo = defineCopy('erasures', 1, Instant);
+const erased = createSignal<string>();
+
+export const onCustomerErased = erased.on;
+
+/** Clears each erased customer from the saved copy, also those erased while the app was away. */
+export function followErasures({ workspaceId }: Session): Stop {
+  let stopped = false;
+  let stopListening: Stop | undefined;
+  let upTo = new Date(0);
+
+  async function apply(erasures: Erasure[]): Promise<void> {
+    const fresh = erasures.filter(({ at }) => at > upTo);
+    const newest = fresh[0]?.at ?? upTo;
+    upTo = newest;
+    for (const { customerId } of fresh) {
+      erased.emit(customerId);
+      await forgetCustomer(customerId);
+    }
+    appliedUpTo.save(newest, { keep: true });
+  }
+
+  void appliedUpTo.read().then((saved) => {
+    if (stopped) return;
+    upTo = saved ?? upTo;
+    const all: QuerySpec = { path: paths.erasures(workspaceId), orderBy: [['at', 'desc']] };
+    // A device with no copy has nothing old to clear, and only needs a place to go on from.
+    const spec: QuerySpec = saved ? { ...all, where: [['at', '>', saved]] } : { ...all, limit: 20 };
+    stopListening = listenToQuery(Erasure, spec, { onData: apply });
+  });
+
+  return () => {
+    stopped = true;
+    stopListening?.();
+  };
+}

@@ -1,0 +1,23 @@
+import './test/setup/environment';
+import { defineConfig } from '@playwright/test';
+import { local } from './dev/stack/local';
+import { launchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: '.work/e2e',
+  globalSetup: './test/setup/e2e.ts',
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // Generous limits: the first call of each function starts an emulator process.
+  timeout: 150_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: local.appUrl,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions,
+  },
+});

@@ -1,0 +1,4 @@
+import './portOffset';
+import { serverEnvironment } from '../../dev/stack/local';
+
+Object.assign(process.env, serverEnvironment);

@@ -1,0 +1,36 @@
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import { local } from '../../dev/stack/local';
+import type { Agent } from '../../domain/agent';
+import { paths } from '../../domain/paths';
+import { Workspace } from '../../domain/workspace';
+import { requireRecord } from '../../functions/src/shared/records';
+import { fromWork } from '../../scripts/paths';
+import { PASSWORD } from './workspace';
+
+export async function abortNonLocalRequests(context: BrowserContext) {
+  await context.route(/^https?:\/\/(?!(127\.0\.0\.1|localhost)[:/])/, (route) => route.abort());
+}
+
+/** A blank page on a device of its own. */
+export async function newDevice(browser: Browser, options: BrowserContextOptions) {
+  const context = await browser.newContext({ baseURL: local.appUrl, locale: 'en-US', ...options });
+  await abortNonLocalRequests(context);
+  return context.newPage();
+}
+
+/** Fills in the sign-in form, in whichever language it shows, and waits for it to go. */
+export async function signIn(page: Page, agent: Agent, password = PASSWORD) {
+  const workspace = await requireRecord(Workspace, paths.workspace(agent.workspaceId));
+  await page.goto(local.appUrl);
+  const passwordField = page.locator('input[type=password]');
+  await page.locator('input').nth(0).fill(workspace.data.code);
+  await page.locator('input').nth(1).fill(agent.email);
+  await passwordField.fill(password);
+  await passwordField.press('Enter');
+  await passwordField.waitFor({ state: 'detached', timeout: 60_000 });
+}
+
+/** Saves .work/shots/<name>.png. */
+export async function shot(page: Page, name: string) {
+  await page.screenshot({ path: fromWork('shots', `${name}.png`), animations: 'disabled' });
+}

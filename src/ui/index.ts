@@ -15,6 +15,7 @@ export { IconButton } from './IconButton';
 export { Input } from './Input';
 export { LoadBar } from './LoadBar';
 export { Loading } from './Loading';
+export { Logo } from './Logo';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

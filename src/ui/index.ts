@@ -36,6 +36,7 @@ export {
   COLUMN_WIDTH,
   radius,
   space,
+  STATUS_TONES,
   TOUCH_TARGET,
   typography,
   type ColorName,

@@ -85,3 +85,5 @@ export const TONES = {
 } as const satisfies Record<string, { ink: ColorName; fill: ColorName }>;
 
 export type Tone = keyof typeof TONES;
+
+export const STATUS_TONES = { online: 'good', busy: 'warn', offline: 'neutral' } as const;

@@ -1,0 +1,2 @@
+export { deleteEntry, saveEntry } from './editEntry';
+export { importEntries, previewImport } from './importFile';

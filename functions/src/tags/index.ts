@@ -1,0 +1,2 @@
+export { tagConversation } from './tagConversation';
+export { deleteTag, saveTag } from './tagList';

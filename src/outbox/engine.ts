@@ -135,15 +135,15 @@ export function createOutbox(ports: OutboxPorts): Outbox {
     for (const wake of [...sleepers]) wake();
   }
 
+  saved.store.subscribe(drainAll);
   const load = (): Promise<void> => saved.read().then(drainAll);
 
   return {
     store: saved.store,
-    enqueue: (items) => saved.add(items).then(drainAll),
+    enqueue: (items) => saved.add(items),
     async retry(clientId) {
       await saved.update((item) => (item.clientId === clientId ? FRESH : null));
       wakeAll();
-      drainAll();
     },
     async remove(clientId) {
       await saved.remove(clientId);

@@ -91,9 +91,10 @@ export function createSavedItems(storage: OutboxStorage): SavedItems {
         attempts: 0,
         lastError: null,
       }));
+      const done = step(() => append(added), added);
       saving = [...saving, ...added];
       store.setState((state) => ({ items: [...state.items, ...added] }));
-      await step(() => append(added), added);
+      await done;
     },
     update: (progressOf) =>
       step(async () => {

@@ -15,6 +15,8 @@ export async function abortNonLocalRequests(context: BrowserContext) {
 export async function newDevice(browser: Browser, options: BrowserContextOptions) {
   const context = await browser.newContext({ baseURL: local.appUrl, locale: 'en-US', ...options });
   await abortNonLocalRequests(context);
+  // tsx wraps named functions in this helper, also in the code that a script sends to the page.
+  await context.addInitScript('globalThis.__name = (target) => target');
   return context.newPage();
 }
 

@@ -1,8 +1,9 @@
 import { Router } from 'express';
 import type { Channel } from '../../../domain/fields';
 import type { ChannelAdapter } from './adapter';
+import { webAdapter } from './web';
 
-export const adapters: { [C in Channel]?: ChannelAdapter<C> } = {};
+export const adapters: { [C in Channel]?: ChannelAdapter<C> } = { web: webAdapter };
 
 export const channelRoutes = Router();
 for (const [channel, { routes }] of Object.entries(adapters)) {

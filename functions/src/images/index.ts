@@ -1,9 +1,7 @@
 import cors from 'cors';
 import { Router, type Request } from 'express';
-import * as v from 'valibot';
 import type { Agent } from '../../../domain/agent';
 import { Conversation, mayRead } from '../../../domain/conversation';
-import { Id } from '../../../domain/fields';
 import { LIMITS } from '../../../domain/limits';
 import { Message } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
@@ -13,11 +11,10 @@ import { identifyCaller } from '../shared/caller';
 import { auth } from '../shared/firebase';
 import { checked, httpFunction, HttpRefusal, rawBody } from '../shared/http';
 import { findRecord, requireRecord } from '../shared/records';
-import { answerWithImage } from './answer';
+import { answerWithImage, ImageAddress } from './answer';
 import { storeImage, type ImagePlace } from './store';
 
 const ROUTE = '/:conversationId/:messageId';
-const Address = v.object({ conversationId: Id, messageId: Id });
 
 interface ImageRequest {
   agent: Agent;
@@ -30,7 +27,7 @@ async function understand(request: Request): Promise<ImageRequest> {
     throw new HttpRefusal(401, 'invalid_token', 'Send a current ID token');
   });
   const { agent, workspace } = await identifyCaller(token.uid, token);
-  const place = { workspaceId: workspace.id, ...checked(Address, request.params) };
+  const place = { workspaceId: workspace.id, ...checked(ImageAddress, request.params) };
   const path = paths.conversation(workspace.id, place.conversationId);
   return { agent, place, conversation: (await requireRecord(Conversation, path)).data };
 }

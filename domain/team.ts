@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Role } from './agent';
+import { Role, type Agent } from './agent';
 import { callable } from './callables';
 import { Id } from './fields';
 import { LIMITS } from './limits';
@@ -33,6 +33,12 @@ export const updateAgent = callable(
     role: v.optional(Role),
     active: v.optional(v.boolean()),
     status: v.optional(v.literal('offline')),
+    /** With `status`, also routes the agent's conversations again, as deactivation always does. */
+    handOver: v.optional(v.boolean()),
   }),
 )<null>();
 export type AgentUpdate = v.InferOutput<typeof updateAgent.input>;
+
+export function supervises({ active, role }: Agent): boolean {
+  return active && role === 'supervisor';
+}

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import type { Agent } from '../../../domain/agent';
+import { DEFAULT_WEB_SETTINGS } from '../../../domain/channels';
 import { LIMITS } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { Invitation } from '../../../domain/team';
 import { normalizeWorkspaceCode, Workspace } from '../../../domain/workspace';
 import { WorkspaceSettings } from '../../../domain/workspaceSettings';
+import { storeChannel } from '../channels/storeChannel';
 import { db } from '../shared/firebase';
 import { workspaceIdOf } from '../shared/ids';
 import { findRecord } from '../shared/records';
@@ -45,6 +47,7 @@ export async function createWorkspace(
   const workspace: Workspace = { id, ...fields, tags: [], createdAt: new Date() };
   const batch = db.batch().create(db.doc(paths.workspace(id)), workspace);
   const supervisor = await enrolAgent(batch, id, { ...invited, role: 'supervisor' }, null);
+  await storeChannel(id, { channel: 'web', enabled: true, settings: DEFAULT_WEB_SETTINGS });
   await batch.commit();
   return { workspace, supervisor };
 }

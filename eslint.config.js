@@ -12,7 +12,7 @@ const MAY_IMPORT = {
   functions: ['domain'],
   widget: ['domain'],
   scripts: ['src', 'domain', 'functions'],
-  dev: ['app.config.ts', 'src', 'domain', 'functions', 'scripts'],
+  dev: ['app.config.ts', 'src', 'domain', 'functions', 'widget', 'scripts'],
   test: ['app.config.ts', 'app', 'src', 'domain', 'functions', 'widget', 'scripts', 'dev'],
   bench: ['src', 'domain', 'functions', 'widget', 'scripts', 'dev', 'test'],
 };

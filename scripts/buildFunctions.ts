@@ -1,8 +1,5 @@
-import { build } from 'esbuild';
 import { runCommand } from './command';
-import { functionsBundle } from './functionsBundle';
+import { buildFunctions } from './functionsBundle';
 import { fromRoot } from './paths';
 
-runCommand(async () => {
-  await build(functionsBundle(fromRoot('functions/lib')));
-});
+runCommand(() => buildFunctions(fromRoot('functions/lib')));

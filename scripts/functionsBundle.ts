@@ -1,10 +1,12 @@
 import path from 'node:path';
-import type { BuildOptions } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
+import { buildWidget } from './buildWidget';
 import { fromRoot } from './paths';
 
 /** A deploy uploads one folder, so domain/ is bundled in and only packages stay outside. */
-export function functionsBundle(libDir: string): BuildOptions {
-  return {
+export async function buildFunctions(libDir: string, overrides: BuildOptions = {}): Promise<void> {
+  await buildWidget(libDir);
+  await build({
     entryPoints: [fromRoot('functions/src/index.ts')],
     outfile: path.join(libDir, 'index.js'),
     absWorkingDir: fromRoot(),
@@ -14,5 +16,6 @@ export function functionsBundle(libDir: string): BuildOptions {
     format: 'cjs',
     target: 'node20',
     logLevel: 'warning',
-  };
+    ...overrides,
+  });
 }

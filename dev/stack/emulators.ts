@@ -1,10 +1,9 @@
 import { copyFileSync, mkdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build } from 'esbuild';
 import deployed from '../../firebase.json';
 import { CommandError } from '../../scripts/command';
-import { functionsBundle } from '../../scripts/functionsBundle';
+import { buildFunctions } from '../../scripts/functionsBundle';
 import { fromRoot } from '../../scripts/paths';
 import { PROJECT_ID, type PortName } from '../addresses';
 import { functionsSettings, local, portOffset } from './local';
@@ -25,8 +24,6 @@ export interface EmulatorOptions {
   /** Lets Java optimise as it runs, which repays its cost only under sustained load. */
   underLoad?: boolean;
 }
-
-export const buildProduct: BuildCodebase = (libDir) => build(functionsBundle(libDir));
 
 // Not under .work/, since the Functions emulator watches no path with a dot folder in it.
 const stage = path.join(tmpdir(), `magpie-${portOffset}`);
@@ -79,7 +76,7 @@ function emulatorConfig(codebases: string[], host: string): object {
 export async function startEmulators({
   name,
   only = ['auth', 'firestore', 'functions'],
-  codebases = only.includes('functions') ? { product: buildProduct } : {},
+  codebases = only.includes('functions') ? { product: buildFunctions } : {},
   listenOn = local.host,
   underLoad = false,
 }: EmulatorOptions): Promise<Stop> {

@@ -6,3 +6,6 @@ export { handOverConversations } from './routing/handOverConversations';
 export { onAgentUpdated } from './triggers/onAgentUpdated';
 export { onMessageCreated } from './triggers/onMessageCreated';
 export { sweep } from './triggers/sweep';
+export * from './library';
+export * from './search';
+export * from './tags';

@@ -1,11 +1,13 @@
 export { enterWorkspace } from './auth/enterWorkspace';
 export * from './conversations/callables';
+export * from './customers';
 export { images } from './images';
 export { ingest } from './ingest';
+export * from './library';
 export { handOverConversations } from './routing/handOverConversations';
+export * from './search';
+export * from './tags';
+export * from './team';
 export { onAgentUpdated } from './triggers/onAgentUpdated';
 export { onMessageCreated } from './triggers/onMessageCreated';
 export { sweep } from './triggers/sweep';
-export * from './library';
-export * from './search';
-export * from './tags';

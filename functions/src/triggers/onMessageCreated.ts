@@ -2,6 +2,7 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { FUNCTIONS_REGION } from '../../../domain/callables';
 import { Message } from '../../../domain/message';
 import { notifyAgent } from '../push/notifyAgent';
+import { indexMessage } from '../search/searchIndex';
 import { toStored } from '../shared/records';
 import { runAll } from '../shared/runAll';
 
@@ -17,6 +18,9 @@ export const onMessageCreated = onDocumentCreated(
   },
   async ({ params, data }) => {
     const message = toStored(Message, data)?.data;
-    if (message) await runAll(FOLLOW_UPS.map((follow) => follow(params.workspaceId, message)));
+    if (!message) return;
+    await runAll(FOLLOW_UPS.map((follow) => follow(params.workspaceId, message)));
+    // Last, because nobody is waiting for it.
+    await indexMessage(params.workspaceId, message);
   },
 );

@@ -2,6 +2,8 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '../../../domain/callables';
 import { paths } from '../../../domain/paths';
 import { Workspace } from '../../../domain/workspace';
+import { resumeErasures } from '../customers/erase';
+import { summarizeEvents } from '../reports/summarizeEvents';
 import { closeIdle } from '../routing/closeIdle';
 import { drainQueue } from '../routing/drainQueue';
 import { releaseFromFormerAgents } from '../routing/releaseConversations';
@@ -18,10 +20,11 @@ async function route(workspace: Workspace, now: Date): Promise<void> {
   await drainQueue(workspace);
 }
 
-const JOBS = [route];
+const JOBS = [route, resumeErasures];
 
 export async function sweepWorkspace(workspace: Workspace, now: Date): Promise<void> {
   await runAll(JOBS.map((job) => job(workspace, now)));
+  await summarizeEvents(workspace);
   await db.doc(paths.sweepStatus(workspace.id)).set({ ranAt: now });
 }
 

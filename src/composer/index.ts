@@ -1,0 +1,1 @@
+export { keepDrafts, useDraft } from './drafts';

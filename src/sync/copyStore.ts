@@ -66,6 +66,9 @@ export async function removeCopies(
   });
 }
 
-export function removeCopiesMentioning(text: string): Promise<void> {
-  return removeCopies(async (key) => (await AsyncStorage.getItem(key))?.includes(text) ?? false);
+export function removeCopiesMentioning(ids: string[]): Promise<void> {
+  return removeCopies(async (key) => {
+    const content = `${key}${await AsyncStorage.getItem(key)}`;
+    return ids.some((id) => content.includes(id));
+  });
 }

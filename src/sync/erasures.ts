@@ -1,17 +1,14 @@
-import * as v from 'valibot';
-import { Id, Instant } from '../../domain/fields';
+import { Erasure } from '../../domain/erasure';
+import { Instant } from '../../domain/fields';
 import { paths } from '../../domain/paths';
 import { listenToQuery } from './listen';
 import type { QuerySpec } from './query';
-import { defineCopy, forgetCustomer } from './savedCopy';
+import { defineCopy, forgetMentionsOf } from './savedCopy';
 import type { Session } from './session';
 import { createSignal, type Stop } from './signal';
 
-const Erasure = v.object({ customerId: Id, at: Instant });
-type Erasure = v.InferOutput<typeof Erasure>;
-
 const appliedUpTo = defineCopy('erasures', 1, Instant);
-const erased = createSignal<string>();
+const erased = createSignal<Erasure>();
 
 export const onCustomerErased = erased.on;
 
@@ -25,9 +22,9 @@ export function followErasures({ workspaceId }: Session): Stop {
     const fresh = erasures.filter(({ at }) => at > upTo);
     const newest = fresh[0]?.at ?? upTo;
     upTo = newest;
-    for (const { customerId } of fresh) {
-      erased.emit(customerId);
-      await forgetCustomer(customerId);
+    for (const erasure of fresh) {
+      erased.emit(erasure);
+      await forgetMentionsOf([erasure.customerId, ...erasure.conversationIds]);
     }
     appliedUpTo.save(newest, { keep: true });
   }

@@ -5,10 +5,11 @@ export { reconnect, useConnection } from './connection';
 export { AuthFailure, changePassword, sendPasswordEmail } from './credentials';
 export { onCustomerErased } from './erasures';
 export { onSignOut, whileSignedIn } from './jobs';
-export { listenToQuery, listenToRecord } from './listen';
+export { listenToQuery, listenToRecord, reviveListeners } from './listen';
 export type { Cursor, Filter, QuerySpec } from './query';
 export { readPage, readRecord, type Page } from './read';
-export { defineCopy, forgetConversation, isConversationSaved } from './savedCopy';
+export { refresh } from './refresh';
+export { defineCopy, forgetConversation, savedAmong } from './savedCopy';
 export type { Services } from './services';
 export {
   currentSession,

@@ -55,8 +55,10 @@ function isUnder(id: string): (key: string) => boolean {
   return (key) => key.endsWith(`/${id}/`);
 }
 
-export async function isConversationSaved(conversationId: string): Promise<boolean> {
-  return [...unsaved.keys(), ...(await keysUnder(keyOf('copy')))].some(isUnder(conversationId));
+/** Those of the conversations of which something is saved. */
+export async function savedAmong(conversationIds: string[]): Promise<string[]> {
+  const keys = [...unsaved.keys(), ...(await keysUnder(keyOf('copy')))];
+  return conversationIds.filter((id) => keys.some(isUnder(id)));
 }
 
 /** Drops every copy that was saved under a conversation's id. */
@@ -64,8 +66,8 @@ export function forgetConversation(conversationId: string): Promise<void> {
   return dropCopies(isUnder(conversationId));
 }
 
-export async function forgetCustomer(customerId: string): Promise<void> {
-  await Promise.all([flushCopies(), removeCopiesMentioning(customerId)]);
+export async function forgetMentionsOf(ids: string[]): Promise<void> {
+  await Promise.all([flushCopies(), removeCopiesMentioning(ids)]);
 }
 
 /** Turned off at sign-out, so that a screen on its way out can't save anything again. */

@@ -1,0 +1,77 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import type { Conversation } from '../../domain/conversation';
+import { openConversation, useViewParams } from '../navigation';
+import { useSession } from '../sync';
+import { Header, Screen, Segmented } from '../ui';
+import { ConversationList } from './ConversationList';
+import { EmptyInbox } from './EmptyInbox';
+import { useText } from './i18n';
+import { InboxRow } from './InboxRow';
+import { InboxStrips } from './InboxStrips';
+import { matchingName } from './matching';
+import { useQueueShortcuts } from './shortcuts';
+import { StatusPill } from './StatusPill';
+import { SEGMENTS, useInbox } from './store';
+import { useNameSearch } from './useNameSearch';
+
+const renderRow: ListRenderItem<Conversation> = ({ item }) => <InboxRow conversation={item} />;
+
+export function InboxScreen(): ReactElement {
+  const t = useText();
+  const inbox = useInbox();
+  const isSupervisor = useSession((session) => session.isSupervisor);
+  const [params, setParams] = useViewParams<{ segment: string }>();
+  useQueueShortcuts();
+
+  const segments = SEGMENTS.filter((name) => name !== 'all' || isSupervisor);
+  const segment = segments.find((name) => name === params.segment) ?? 'mine';
+  const listed = inbox[segment];
+
+  const search = useNameSearch((query) => {
+    const [first] = matchingName(listed ?? [], query);
+    if (first) openConversation(first.id);
+  });
+  const rows = useMemo(() => matchingName(listed ?? [], search.query), [listed, search.query]);
+
+  const header = (
+    <Header
+      title={t('title')}
+      actions={
+        <>
+          <StatusPill />
+          {search.button}
+        </>
+      }
+    >
+      {search.field}
+      <Segmented
+        label={t('segments')}
+        value={segment}
+        onChange={(value) => setParams({ segment: value })}
+        options={segments.map((value) => ({
+          value,
+          label: `${t(`segment.${value}`)} ${inbox[value]?.length || ''}`.trim(),
+        }))}
+      />
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <InboxStrips />
+      <ConversationList
+        key={segment}
+        data={rows}
+        renderItem={renderRow}
+        ListEmptyComponent={
+          <EmptyInbox
+            segment={segment}
+            searching={search.query !== ''}
+            onSeeQueue={() => setParams({ segment: 'waiting' })}
+          />
+        }
+      />
+    </Screen>
+  );
+}

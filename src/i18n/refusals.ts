@@ -1,4 +1,5 @@
 import { Refusal, REFUSALS } from '../../domain/refusals';
+import { Unreachable } from '../sync/unreachable';
 import { commonText } from './common';
 import { defineTexts } from './defineTexts';
 
@@ -28,10 +29,17 @@ const { text } = defineTexts('refusals', {
     addressNotAllowed: '地址必须是使用 HTTPS 的公网地址',
     emailTaken: '此邮箱已属于某位客服',
     lastSupervisor: '工作区至少需要一位主管',
+    customerBlocked: '该客户已被屏蔽',
+
+    fileTooLarge: '文件超过 5 MB',
+    tooManyRows: '文件超过 5,000 行',
+    unreadableFile: '无法读取此文件，请另存为 CSV 或 .xlsx',
+    noHeader: '未找到表头。常用语的列名应为“快捷词”和“内容”，知识的列名应为“标题”“正文”和“分类”',
   },
 });
 
 /** What to tell the agent about a failure. Only a refusal's own words are fit to show. */
 export function errorText(error: unknown): string {
-  return error instanceof Refusal ? text(error.reason) : commonText('unknownError');
+  if (error instanceof Refusal) return text(error.reason);
+  return commonText(error instanceof Unreachable ? 'unreachable' : 'unknownError');
 }

@@ -1,25 +1,36 @@
 import { router, type Href } from 'expo-router';
 import { create } from 'zustand';
 import { isWide } from '../ui/layout';
+import { sectionOf, type Tab } from './tabs';
 
 export const CONVERSATION_ROUTE = 'conversation/[id]';
 /** From this width on, the customer's details fit beside the thread. */
 export const CUSTOMER_PANEL_FROM = 1180;
 
 /** A screen opened from a tab: over it on a phone, beside it in a wide window. */
-export interface Detail {
+interface Detail {
   name: string;
   id?: string;
 }
 
-export const useDetails = create<{ details: Detail[]; customerPanel: boolean }>(() => ({
+export const useDetails = create<{ tab: Tab; details: Detail[]; customerPanel: boolean }>(() => ({
+  tab: 'index',
   details: [],
   customerPanel: true,
 }));
 
+export function detailOf({ name, params }: { name: string; params?: { id?: string } }): Detail {
+  return { name, id: params?.id };
+}
+
 /** The id of the open thread or entry, so that its list can mark the row. */
 export function useOpenDetailId(): string | undefined {
   return useDetails(({ details }) => details.at(-1)?.id);
+}
+
+/** The first path segment of the screen that a tab has open, so that a menu can mark its row. */
+export function useOpenSection(): string {
+  return useDetails(({ details }) => sectionOf(details[0]?.name));
 }
 
 /** Opens a screen from a list. In a wide window it takes the place of the one that was open. */

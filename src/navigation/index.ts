@@ -5,6 +5,7 @@ export {
   openDetail,
   showCustomer,
   useOpenDetailId,
+  useOpenSection,
 } from './details';
 export { usePaneVisible, useViewParams } from './pane';
 export { useShortcut } from './useShortcut';

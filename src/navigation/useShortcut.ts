@@ -24,9 +24,8 @@ export function useShortcut(name: ShortcutName, handler: () => void, enabled = t
 }
 
 /** A screen on show comes first, but the inbox also answers from under a thread. */
-export function runShortcut(name: ShortcutName): boolean {
+export function runShortcut(name: ShortcutName): void {
   const bound = [...bindings].filter((binding) => binding.name === name);
   const binding = bound.findLast(({ visible }) => visible) ?? bound.at(-1);
   binding?.run();
-  return binding !== undefined;
 }

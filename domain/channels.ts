@@ -61,13 +61,15 @@ export const DEFAULT_WEB_SETTINGS: ChannelSettings<'web'> = {
   color: '#2f6fed',
 };
 
-const state = {
-  enabled: v.boolean(),
-  updatedAt: Instant,
+export const ChannelHealth = v.object({
   /** A customer's last message, to the minute. */
   lastMessageAt: orNull(Instant),
+  /** Cleared by a connection test that passes. */
   lastError: orNull(v.object({ ...ChannelFailure.entries, at: Instant })),
-};
+});
+export type ChannelHealth = v.InferOutput<typeof ChannelHealth>;
+
+const state = { enabled: v.boolean(), updatedAt: Instant, ...ChannelHealth.entries };
 
 /** A channel's settings and health. It exists once the channel is set up, secrets included. */
 export const ChannelRecord = v.variant('channel', [

@@ -1,40 +1,33 @@
 import type { Router } from 'express';
 import * as v from 'valibot';
-import type { Conversation } from '../../../domain/conversation';
-import { Count, orNull, type Channel } from '../../../domain/fields';
+import { Count, type Channel } from '../../../domain/fields';
+import type { StoredImage } from '../images/store';
 import type { ChannelAccount } from './context';
-
-export interface OutboundImage {
-  bytes: Buffer;
-  contentType: string;
-  width: number;
-  height: number;
-}
 
 /** All that can leave for a customer. It has no place for a note. */
 export type OutboundContent =
-  { kind: 'text'; text: string } | { kind: 'image'; image: OutboundImage } | { kind: 'closed' };
+  { kind: 'text'; text: string } | { kind: 'image'; image: StoredImage } | { kind: 'closed' };
 
-/** How far earlier attempts at one message came. */
+/** How far the attempts at one message have come. An adapter changes it as it goes. */
 export const SendProgress = v.object({
+  /** Platform messages that have gone out, each of which counts against the reply budget. */
   partsSent: v.optional(Count, 0),
-  /** True from just before a request that is unsafe to repeat until its answer is known. */
+  /** True while a request may have reached the customer with no answer to say so. */
   inDoubt: v.optional(v.boolean(), false),
-  /** The customer message that this answers, and its number among the answers. */
-  replySlot: orNull(v.object({ channelMessageId: v.string(), number: Count })),
 });
-export type SendProgress = v.InferOutput<typeof SendProgress>;
 
 export interface Outbound {
   messageId: string;
-  conversationId: Conversation['id'];
+  conversationId: string;
   channelUserId: string;
   automatic: boolean;
   sentAt: Date;
   content: OutboundContent;
-  progress: SendProgress;
-  /** Stores progress, and throws if another worker has taken the conversation over. */
-  saveProgress: (change: Partial<SendProgress>) => Promise<void>;
+  /** The customer message that this answers, and a number no other answer has. Both are stored. */
+  answers: { channelMessageId: string | null; seq: number | null };
+  progress: v.InferOutput<typeof SendProgress>;
+  /** Stores `progress`, and throws if another worker has taken the conversation over. */
+  saveProgress: () => Promise<void>;
 }
 
 /** A channel verifies, parses and sends. Each method reports trouble as a `ChannelFault`. */

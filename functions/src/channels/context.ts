@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {
   CHANNEL_SECRETS,
   CHANNEL_SETTINGS,
+  ChannelHealth,
   type ChannelSecrets,
   type ChannelSettings,
 } from '../../../domain/channels';
@@ -13,7 +14,7 @@ import { Workspace } from '../../../domain/workspace';
 import { db } from '../shared/firebase';
 import { HttpRefusal } from '../shared/http';
 import { workspaceIdOf } from '../shared/ids';
-import { toStored } from '../shared/records';
+import { toStored, type Stored } from '../shared/records';
 
 export interface ChannelAccount<C extends Channel> {
   workspaceId: string;
@@ -21,6 +22,7 @@ export interface ChannelAccount<C extends Channel> {
   enabled: boolean;
   settings: ChannelSettings<C>;
   secrets: ChannelSecrets<C>;
+  health: Stored<ChannelHealth>;
 }
 
 export interface ChannelContext<C extends Channel> extends ChannelAccount<C> {
@@ -39,13 +41,15 @@ export function toAccount<C extends Channel>(
   channel: C,
   [record, secrets]: DocumentSnapshot[],
 ): ChannelAccount<C> | null {
-  if (!record?.exists) return null;
+  const health = toStored(ChannelHealth, record);
+  if (!record || !health) return null;
   return {
     workspaceId,
     channel,
     enabled: record.get('enabled') === true,
     settings: v.parse(CHANNEL_SETTINGS[channel], record.get('settings')),
     secrets: v.parse(CHANNEL_SECRETS[channel], secrets?.data() ?? {}),
+    health,
   };
 }
 

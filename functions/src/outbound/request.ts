@@ -3,9 +3,10 @@ import { LIMITS } from '../../../domain/limits';
 import { ChannelFault } from '../channels/fault';
 import { settings } from '../shared/settings';
 import { judgeUrl } from './addresses';
+import { NoAnswer, type Answer } from './answer';
 import { PrivateAddressError } from './publicLookup';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const NEVER_CONNECTED = [
   'ECONNREFUSED',
@@ -22,20 +23,6 @@ export interface OutboundRequest {
   body?: string | Buffer;
   mostBytes?: number;
   timeoutMs?: number;
-}
-
-export interface Answer {
-  status: number;
-  retryAfterMs: number;
-  /** Null when it was over the size cap. */
-  body: Buffer | null;
-}
-
-/** The request may have arrived, but no answer came back. */
-export class NoAnswer extends ChannelFault {
-  constructor(detail: string) {
-    super('unreachable', detail);
-  }
 }
 
 export function jsonRequest(data: unknown, headers?: Record<string, string>): OutboundRequest {
@@ -103,14 +90,4 @@ export async function requestGuarded(url: string, request: OutboundRequest = {})
   const verdict = judgeUrl(url, settings.outboundAllowedOrigins());
   if (verdict === 'refused') throw new ChannelFault('addressNotAllowed');
   return exchange(url, request, verdict);
-}
-
-export function succeeded({ status }: Answer): boolean {
-  return status >= 200 && status < 300;
-}
-
-/** What a status means when the body says nothing more exact. */
-export function faultOfStatus({ status, retryAfterMs }: Answer): ChannelFault {
-  const passing = status >= 500 || status === 408 || status === 429;
-  return new ChannelFault(passing ? 'unreachable' : 'refused', `HTTP ${status}`, retryAfterMs);
 }

@@ -1,0 +1,1 @@
+export const servedFrom = window.location.host;

@@ -1,6 +1,8 @@
 export { enterWorkspace } from './auth/enterWorkspace';
+export * from './channels';
 export * from './conversations/callables';
 export * from './customers';
+export * from './delivery';
 export { images } from './images';
 export { ingest } from './ingest';
 export * from './library';

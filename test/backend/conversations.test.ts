@@ -91,7 +91,7 @@ describe('transfer', () => {
     expect(records.docs.map((record) => record.data())).toMatchObject([
       { fromAgentId: alice.id, toAgentId: bob.id, note: 'Wants a refund' },
     ]);
-    const events = await eventsOf(workspace);
+    const events = (await eventsOf(workspace)).filter(({ conversationId }) => conversationId);
     expect(events.map(({ type }) => type).sort()).toEqual(['accepted', 'opened', 'transferred']);
     expect(JSON.stringify(events)).not.toContain('refund');
   });

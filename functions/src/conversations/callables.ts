@@ -83,7 +83,7 @@ export const dismissOwedReply = agentCallable(
     const path = paths.conversation(workspace.id, conversationId);
     const conversation = await requireRecord(Conversation, path);
     if (!mayManage(conversation.data, agent)) throw new Refusal('notYours');
-    await conversation.ref.update({ owedReply: false });
+    await conversation.ref.update({ owedReply: false, failedReplies: 0 });
     return null;
   },
 );

@@ -3,6 +3,8 @@ import { FUNCTIONS_REGION } from '../../../domain/callables';
 import { paths } from '../../../domain/paths';
 import { Workspace } from '../../../domain/workspace';
 import { resumeErasures } from '../customers/erase';
+import { copyLeftoverImages } from '../delivery/copyImages';
+import { deliverLeftovers } from '../delivery/deliver';
 import { summarizeEvents } from '../reports/summarizeEvents';
 import { closeIdle } from '../routing/closeIdle';
 import { drainQueue } from '../routing/drainQueue';
@@ -20,7 +22,7 @@ async function route(workspace: Workspace, now: Date): Promise<void> {
   await drainQueue(workspace);
 }
 
-const JOBS = [route, resumeErasures];
+const JOBS = [route, deliverLeftovers, copyLeftoverImages, resumeErasures];
 
 export async function sweepWorkspace(workspace: Workspace, now: Date): Promise<void> {
   await runAll(JOBS.map((job) => job(workspace, now)));

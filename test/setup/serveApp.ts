@@ -8,8 +8,9 @@ import { requireFreePorts } from '../../dev/stack/prerequisites';
 import { expoExport } from '../../scripts/expoExport';
 import { fromRoot, fromWork } from '../../scripts/paths';
 
-const SOURCE_FOLDERS = ['app', 'assets', 'dev', 'domain', 'src'];
+const SOURCE_FOLDERS = ['app', 'assets', 'dev', 'domain', 'public', 'src'];
 const SOURCE_FILES = ['app.config.ts', 'package-lock.json'];
+const GENERATED = /dev\/(\.expo|public)\//;
 
 function sourceFingerprint() {
   const files = SOURCE_FOLDERS.flatMap((folder) =>
@@ -17,7 +18,7 @@ function sourceFingerprint() {
   )
     .filter((entry) => entry.isFile() && !entry.name.includes('.test.'))
     .map((entry) => path.join(entry.parentPath, entry.name))
-    .filter((file) => !file.includes('.expo'))
+    .filter((file) => !GENERATED.test(file))
     .concat(SOURCE_FILES.map((file) => fromRoot(file)));
   const hash = createHash('sha256');
   for (const file of files) hash.update(file).update(readFileSync(file));

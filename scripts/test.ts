@@ -8,7 +8,7 @@ import { fromRoot, fromWork } from './paths';
 const PARTS = {
   format: ['prettier --check --cache --cache-location .work/prettier', '.'],
   lint: ['eslint --max-warnings 0 --cache --cache-location .work/eslint', '.'],
-  types: ['tsc --build', '. widget'],
+  types: ['tsc --build', '. widget dev/playground/pages'],
   unit: ['vitest run --project unit'],
   rules: ['vitest run --project rules'],
   backend: ['vitest run --project backend'],

@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import { pushRelay } from '../push/relay';
+import { site } from './site';
 
 export function playground(): Express {
-  return express().disable('x-powered-by').use('/push', pushRelay());
+  return express().disable('x-powered-by').use('/push', pushRelay()).use(site());
 }

@@ -1,13 +1,11 @@
 import type { Request, Response } from 'express';
-import type { Workspace } from '../../../../domain/workspace';
 import { bearerToken } from '../../shared/bearer';
 import { HttpRefusal } from '../../shared/http';
 import { customerIdOf } from '../../shared/ids';
 import { channelContext, type ChannelContext } from '../context';
 import { readToken, type Identity } from './visitorToken';
 
-export interface Visitor extends Identity {
-  workspace: Workspace;
+export interface Visitor extends Identity, ChannelContext<'web'> {
   customerId: string;
 }
 
@@ -28,8 +26,8 @@ export async function admitOrigin(
 }
 
 export async function admitVisitor(request: Request, response: Response): Promise<Visitor> {
-  const { workspace } = await admitOrigin(request, response);
-  const identity = await readToken(workspace.id, bearerToken(request));
-  const customerId = customerIdOf(workspace.id, 'web', identity.visitorId);
-  return { ...identity, workspace, customerId };
+  const context = await admitOrigin(request, response);
+  const identity = await readToken(context.workspaceId, bearerToken(request));
+  const customerId = customerIdOf(context.workspaceId, 'web', identity.visitorId);
+  return { ...context, ...identity, customerId };
 }

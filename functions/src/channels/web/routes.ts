@@ -7,11 +7,11 @@ import { paths } from '../../../../domain/paths';
 import { Refusal } from '../../../../domain/refusals';
 import { boundedText } from '../../../../domain/text';
 import { answerWithImage, ImageAddress } from '../../images/answer';
-import { receiveMessage } from '../../ingest/receiveMessage';
 import { rateConversation, Rating } from '../../ratings/rateConversation';
 import { checked, checkedJson, rawBody } from '../../shared/http';
 import { findRecord } from '../../shared/records';
 import { postedMessage } from '../postedMessage';
+import { receiveOn } from '../receiveOn';
 import { admitOrigin, admitVisitor } from './admission';
 import { callerNetwork } from './callerNetwork';
 import { countNewVisitor } from './countNewVisitor';
@@ -45,14 +45,13 @@ webRoutes.post('/visitors', async (request, response) => {
 });
 
 webRoutes.post('/messages', async (request, response) => {
-  const { workspace, visitorId, displayName } = await admitVisitor(request, response);
+  const visitor = await admitVisitor(request, response);
   const { id, content } = postedMessage(request, Envelope);
-  await receiveMessage(workspace, {
-    channel: 'web',
-    channelUserId: visitorId,
+  await receiveOn(visitor, {
+    channelUserId: visitor.visitorId,
     channelMessageId: id,
     clientId: v.is(Id, id) ? id : undefined,
-    displayName,
+    displayName: visitor.displayName,
     content,
     mostPerMinute: LIMITS.visitorMessagesPerMinute,
   });

@@ -28,12 +28,13 @@ export const CUSTOMER_DATA_SECONDS = 300;
 
 export const eraseCustomer = callable('eraseCustomer', v.object({ customerId: Id }))<null>();
 
-export interface ExportedMessage extends Pick<Message, 'id' | 'sender' | 'kind' | 'text'> {
+export interface ExportedMessage extends Pick<
+  Message,
+  'id' | 'sender' | 'kind' | 'text' | 'imageUrl'
+> {
   sentAt: string;
   agent: string | null;
   change: ChangeType | null;
-  /** The image's address. The app puts the image itself here before it saves the file. */
-  image: string | null;
 }
 
 export interface ExportedConversation {

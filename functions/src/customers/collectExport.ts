@@ -24,7 +24,7 @@ function exportedMessage(message: Message, names: AgentNames): ExportedMessage {
     kind: message.kind,
     change: message.systemNote?.type ?? null,
     text: message.text,
-    image: message.imageUrl,
+    imageUrl: message.imageUrl,
   };
 }
 

@@ -1,0 +1,53 @@
+import { defineTexts } from '../i18n';
+
+export const { useText, text } = defineTexts('customerCare', {
+  en: {
+    name: 'Customer name',
+    nameNeeded: 'Enter a name of up to {{limit}} characters',
+    note: 'Customer note',
+    noteHint: 'Only your team sees this',
+    noteTooLong: 'Use at most {{limit}} characters',
+    manage: 'Manage',
+    blocked: 'Blocked',
+    blockedHint: 'Their messages are dropped.',
+    blockedCustomers: 'Blocked customers',
+    block: 'Block',
+    blockTitle: 'Block {{name}}?',
+    blockMessage:
+      'Their open conversation closes. Whatever they write while blocked is dropped, and they are not told.',
+    unblock: 'Unblock',
+    export: 'Export their data',
+    fileName: 'Magpie customer {{name}}',
+    erase: 'Erase customer',
+    eraseTitle: 'Erase {{name}}?',
+    eraseMessage:
+      'Their conversations, images and notes are deleted from Magpie and from agents’ devices, and any block ends. This cannot be undone.',
+    eraseForGood: 'Erase for good',
+    erasing: 'Erasing the customer…',
+    erased: 'Customer erased',
+  },
+  zh: {
+    name: '客户名称',
+    nameNeeded: '请输入名称，最多 {{limit}} 个字符',
+    note: '客户备注',
+    noteHint: '仅团队可见',
+    noteTooLong: '最多 {{limit}} 个字符',
+    manage: '管理',
+    blocked: '已拉黑',
+    blockedHint: '这位客户的消息会被丢弃。',
+    blockedCustomers: '已拉黑的客户',
+    block: '拉黑',
+    blockTitle: '拉黑{{name}}？',
+    blockMessage: '进行中的会话会结束。拉黑期间对方发来的消息都会被丢弃，对方不会收到提示。',
+    unblock: '取消拉黑',
+    export: '导出客户数据',
+    fileName: 'Magpie 客户 {{name}}',
+    erase: '抹除客户',
+    eraseTitle: '抹除{{name}}？',
+    eraseMessage:
+      '其会话、图片和备注将从 Magpie 和客服的设备中删除，拉黑也随之解除。此操作无法撤销。',
+    eraseForGood: '永久抹除',
+    erasing: '正在抹除客户…',
+    erased: '客户已抹除',
+  },
+});

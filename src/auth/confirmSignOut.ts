@@ -1,7 +1,19 @@
 import { handOver } from '../inbox/changeStatus';
+import { unsentCount } from '../outbox';
 import { currentSession, signOut, useConnection } from '../sync';
-import { choose } from '../ui';
+import { choose, confirm } from '../ui';
 import { text } from './i18n';
+
+async function giveUpUnsent(): Promise<boolean> {
+  const count = unsentCount();
+  if (count === 0) return true;
+  return confirm({
+    title: text('signOut.title'),
+    message: text('signOut.unsent', { count }),
+    confirmLabel: text('signOut.anyway'),
+    destructive: true,
+  });
+}
 
 /** The agent may be going on from another device, so leaving their post is an offer. */
 async function settlePost(): Promise<boolean> {
@@ -20,5 +32,5 @@ async function settlePost(): Promise<boolean> {
 }
 
 export async function confirmSignOut(): Promise<void> {
-  if (await settlePost()) await signOut();
+  if ((await giveUpUnsent()) && (await settlePost())) await signOut();
 }

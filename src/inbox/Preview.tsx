@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '../../domain/conversation';
+import { LIMITS } from '../../domain/limits';
+import { excerpt } from '../../domain/text';
+import { useDraft } from '../composer';
 import { useCommonText } from '../i18n';
 import { useAgentName, useSession } from '../sync';
 import { Text } from '../ui';
@@ -19,14 +22,21 @@ function useLastWords({ preview }: Conversation): string {
 }
 
 export function Preview({ conversation }: { conversation: Conversation }): ReactElement {
+  const t = useText();
   const lastWords = useLastWords(conversation);
+  const draft = excerpt(useDraft(conversation.id) ?? '', LIMITS.previewText);
   const unread = conversation.unreadForAgent > 0;
 
   return (
-    <Text color={unread ? 'ink' : 'quiet'} numberOfLines={1} style={styles.preview}>
-      {lastWords}
+    <Text color={unread ? 'ink' : 'quiet'} numberOfLines={1} style={[styles.words, styles.line]}>
+      {draft ? (
+        <Text color="warn" style={styles.words}>
+          {t('draft')}
+        </Text>
+      ) : null}
+      {draft || lastWords}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ preview: { flex: 1, fontSize: 15 } });
+const styles = StyleSheet.create({ line: { flex: 1 }, words: { fontSize: 15 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Conversation } from '../../domain/conversation';
 import { shortDuration } from '../i18n';
+import { useHasFailed } from '../outbox';
 import { useAgentName, useServerNow, useSession } from '../sync';
 import { Chip } from '../ui';
 import { useText } from './i18n';
@@ -26,7 +27,7 @@ export function StatusChip({ conversation }: { conversation: Conversation }): Re
   const { agentId, waitingSince, createdAt } = conversation;
   const mine = useSession((session) => session.agentId === agentId);
   const colleague = useAgentName(mine ? null : agentId);
-  const status = rowStatus(conversation, false);
+  const status = rowStatus(conversation, useHasFailed(conversation.id));
 
   if (status === 'waiting') return <WaitChip since={waitingSince ?? createdAt} />;
   // A supervisor's first question about a colleague's row is whose it is.

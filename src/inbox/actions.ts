@@ -3,8 +3,9 @@ import * as callables from '../../domain/callables';
 import type { Conversation } from '../../domain/conversation';
 import { Refusal, type RefusalReason } from '../../domain/refusals';
 import { errorText } from '../i18n';
+import { repliesSettled } from '../outbox';
 import { call, currentSession, reconnect, useConnection } from '../sync';
-import { haptics, toast } from '../ui';
+import { confirm, haptics, toast } from '../ui';
 import { text } from './i18n';
 
 type ActionName = 'accept' | 'close' | 'reopen' | 'transfer' | 'takeOver' | 'dismissOwed';
@@ -15,6 +16,17 @@ const usePending = create<Record<string, ActionName>>(() => ({}));
 
 export function usePendingAction(conversationId: string): ActionName | undefined {
   return usePending((pending) => pending[conversationId]);
+}
+
+/** A conversation is not let go while a reply to it is on its way, nor quietly if one failed. */
+async function readyToLetGo(conversationId: string): Promise<boolean> {
+  if (await repliesSettled(conversationId)) return true;
+  return confirm({
+    title: text('action.unsent'),
+    message: text('action.unsentHint'),
+    confirmLabel: text('action.goOn'),
+    destructive: true,
+  });
 }
 
 /** One action at a time on a conversation. Says why it failed, and gives whether it worked. */
@@ -31,6 +43,7 @@ async function run(
 
   usePending.setState({ [id]: name });
   try {
+    if ((name === 'close' || name === 'transfer') && !(await readyToLetGo(id))) return false;
     await request({ conversationId: id, version });
     haptics.success();
     return true;
@@ -66,16 +79,16 @@ export function transfer(
   conversation: Conversation,
   to: { toAgentId: string; note: string | null },
 ): Promise<boolean> {
-  return run('transfer', conversation, async (asShown) => {
-    await call(callables.transferConversation, { ...asShown, ...to });
-  });
+  return run('transfer', conversation, (asShown) =>
+    call(callables.transferConversation, { ...asShown, ...to }),
+  );
 }
 
 export function close(
   conversation: Conversation,
   lastSeenMessageId = conversation.lastCustomerMessageId,
 ): Promise<boolean> {
-  return run('close', conversation, async (asShown) => {
-    await call(callables.closeConversation, { ...asShown, lastSeenMessageId });
-  });
+  return run('close', conversation, (asShown) =>
+    call(callables.closeConversation, { ...asShown, lastSeenMessageId }),
+  );
 }

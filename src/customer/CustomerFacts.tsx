@@ -1,0 +1,46 @@
+import { setStringAsync } from 'expo-clipboard';
+import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Customer } from '../../domain/customer';
+import { fullDate, useCommonText } from '../i18n';
+import { Avatar, Card, Chip, IconButton, Row, space, Text, toast } from '../ui';
+import { useText } from './i18n';
+
+export function CustomerFacts({ customer }: { customer: Customer }): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const { id, avatarUrl, channel, channelUserId, displayName, firstSeenAt, blocked } = customer;
+
+  async function copyUserId(): Promise<void> {
+    if (await setStringAsync(channelUserId)) toast(common('copied'));
+  }
+
+  return (
+    <>
+      <View style={styles.portrait}>
+        <Avatar seed={id} uri={avatarUrl} size={72} channel={channel} />
+        <Text variant="title" center selectable style={styles.name}>
+          {displayName}
+        </Text>
+        {blocked && <Chip tone="bad" label={t('blocked')} />}
+      </View>
+      <Card title={t('customer')}>
+        <Row title={t('channel')} value={common(`channel.${channel}`)} />
+        <Row
+          title={t('userId')}
+          subtitle={channelUserId}
+          trailing={
+            <IconButton kind="plain" icon={CopyIcon} label={t('copyUserId')} onPress={copyUserId} />
+          }
+        />
+        <Row title={t('firstSeen')} value={fullDate(firstSeenAt)} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', gap: space.sm },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,36 @@
+import { defineTexts } from '../i18n';
+
+export const { useText } = defineTexts('transfer', {
+  en: {
+    transfer: 'Transfer',
+    customerInfo: 'Customer info',
+    title: 'Transfer to',
+    colleagues: 'Colleagues who are online',
+    load: '{{load}} of {{cap}}',
+    atCapacity: 'At capacity',
+    nobody: 'No colleague is online',
+    nobodyHint: 'They appear here as soon as they come online.',
+    note: 'Note (optional)',
+    noteHint: 'The customer never sees this.',
+    noteTooLong: 'Keep the note to {{limit}} characters',
+    confirm: 'Transfer to {{name}}',
+    done: '{{agent}} has {{customer}} now',
+    takeOver: 'Take over',
+  },
+  zh: {
+    transfer: '转接',
+    customerInfo: '客户信息',
+    title: '转接给',
+    colleagues: '在线的同事',
+    load: '{{load}}/{{cap}}',
+    atCapacity: '接待量已满',
+    nobody: '没有在线的同事',
+    nobodyHint: '同事上线后会立即显示在这里。',
+    note: '备注（选填）',
+    noteHint: '客户不会看到这条备注。',
+    noteTooLong: '备注不能超过 {{limit}} 个字符',
+    confirm: '转接给 {{name}}',
+    done: '已将 {{customer}} 转给 {{agent}}',
+    takeOver: '接管',
+  },
+});

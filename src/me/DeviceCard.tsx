@@ -2,6 +2,7 @@ import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactElement } from 'react';
 import { DesktopRows } from '../desktop/DesktopExtras';
+import { NotificationsRow } from '../push/NotificationsRow';
 import { Card, choose, Row } from '../ui';
 import { useText } from './i18n';
 import { LANGUAGE_CHOICES, setPreferences, THEME_CHOICES, usePreferences } from './preferences';
@@ -30,6 +31,7 @@ export function DeviceCard(): ReactElement {
 
   return (
     <Card title={t('device')}>
+      <NotificationsRow />
       <PreferenceRow name="theme" />
       <PreferenceRow name="language" />
       <DesktopRows />

@@ -2,6 +2,7 @@ import type { Stack } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles, useWide } from '../ui';
+import { CustomerPanel } from './CustomerPanel';
 import { CONVERSATION_ROUTE, CUSTOMER_PANEL_FROM, detailOf, useDetails } from './details';
 import { Layer } from './Layer';
 import { NothingOpen } from './NothingOpen';
@@ -46,6 +47,9 @@ export function Panes({
             </Layer>
           ))}
         </View>
+      )}
+      {threadId !== undefined && panelFits && panelWanted && (
+        <CustomerPanel conversationId={threadId} />
       )}
     </View>
   );

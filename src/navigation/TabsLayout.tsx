@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useOpenTappedPush } from '../push/useOpenTappedPush';
 import { haptics, useTheme, useWide } from '../ui';
 import { PaneContext } from '../ui/layout';
 import { useDetails } from './details';
@@ -52,6 +53,7 @@ export function TabsLayout(): ReactElement {
   const tabBarPosition = useWide() ? 'left' : 'bottom';
   const stack = useNavigation();
   const [firstTab] = useState(() => homeTabOf(stack.getState()?.routes[1]?.name));
+  useOpenTappedPush();
 
   return (
     <Tabs

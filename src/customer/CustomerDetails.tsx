@@ -7,7 +7,9 @@ import { paths } from '../../domain/paths';
 import { defineCopy, useLiveRecord, useSaved, useSession } from '../sync';
 import { EmptyState, ErrorState, Loading, Screen } from '../ui';
 import { CurrentOutcome } from './CurrentOutcome';
+import { CustomerAdminCard } from './CustomerAdminCard';
 import { CustomerFacts } from './CustomerFacts';
+import { CustomerNoteCard } from './CustomerNoteCard';
 import { EarlierConversations } from './EarlierConversations';
 import { useText } from './i18n';
 
@@ -36,8 +38,10 @@ export function CustomerDetails({ customerId, conversationId, header }: Props): 
     return (
       <Fragment key={id}>
         <CustomerFacts customer={customer} />
+        <CustomerNoteCard customer={customer} />
         {conversationId && <CurrentOutcome conversationId={conversationId} />}
         <EarlierConversations customerId={id} exceptId={conversationId} />
+        <CustomerAdminCard customer={customer} />
       </Fragment>
     );
   }

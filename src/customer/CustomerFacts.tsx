@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Customer } from '../../domain/customer';
 import { fullDate, useCommonText } from '../i18n';
-import { Avatar, Card, Chip, IconButton, Row, space, Text, toast } from '../ui';
+import { Avatar, Card, IconButton, Row, space, Text, toast } from '../ui';
 import { useText } from './i18n';
 
 export function CustomerFacts({ customer }: { customer: Customer }): ReactElement {
   const t = useText();
   const common = useCommonText();
-  const { id, avatarUrl, channel, channelUserId, displayName, firstSeenAt, blocked } = customer;
+  const { id, avatarUrl, channel, channelUserId, displayName, firstSeenAt } = customer;
 
   async function copyUserId(): Promise<void> {
     if (await setStringAsync(channelUserId)) toast(common('copied'));
@@ -23,7 +23,6 @@ export function CustomerFacts({ customer }: { customer: Customer }): ReactElemen
         <Text variant="title" center selectable style={styles.name}>
           {displayName}
         </Text>
-        {blocked && <Chip tone="bad" label={t('blocked')} />}
       </View>
       <Card title={t('customer')}>
         <Row title={t('channel')} value={common(`channel.${channel}`)} />

@@ -24,6 +24,7 @@ import { useTask } from '../ui/useTask';
 import { CardsScreen } from './CardsScreen';
 import { forSupervisors } from './forSupervisors';
 import { useText } from './i18n';
+import { RoleCard } from './RoleCard';
 
 interface Props {
   agent: Agent;

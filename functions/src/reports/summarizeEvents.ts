@@ -1,4 +1,4 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { WorkspaceEvent } from '../../../domain/event';
@@ -7,7 +7,7 @@ import { DaySummary, ReportStatus, type Breakdown } from '../../../domain/report
 import type { Workspace } from '../../../domain/workspace';
 import { untilUncontested } from '../shared/contention';
 import { db } from '../shared/firebase';
-import { findRecord, type Writer } from '../shared/records';
+import { findRecord } from '../shared/records';
 import { countEvent, dayOf } from './countEvent';
 
 const EVENTS_A_ROUND = 400;
@@ -23,7 +23,7 @@ function readEvent(snapshot: QueryDocumentSnapshot): WorkspaceEvent[] {
 }
 
 export async function addToSummaries(
-  writer: Writer,
+  batch: WriteBatch,
   workspaceId: string,
   { edition, timeZone }: Edition,
   events: WorkspaceEvent[],
@@ -35,7 +35,7 @@ export async function addToSummaries(
     const figures: Breakdown =
       stored?.edition === edition ? stored.figures : { channels: {}, agents: {} };
     for (const { event, day } of dated) if (day === id) countEvent(figures, event, timeZone);
-    writer.set(db.doc(path), { id, edition, figures: JSON.stringify(figures) });
+    batch.set(db.doc(path), { id, edition, figures: JSON.stringify(figures) });
   };
   await Promise.all([...new Set(dated.map(({ day }) => day))].map(addToDay));
 }

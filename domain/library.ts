@@ -5,8 +5,6 @@ import { Id, Instant, orNull } from './fields';
 import { LIMITS } from './limits';
 import { boundedText } from './text';
 
-export const CATEGORY_LIMIT = 40;
-
 export const ENTRY_KINDS = ['phrases', 'knowledge'] as const;
 export const EntryKind = v.picklist(ENTRY_KINDS);
 export type EntryKind = v.InferOutput<typeof EntryKind>;
@@ -15,21 +13,36 @@ export const SCOPES = ['personal', 'public'] as const;
 export const Scope = v.picklist(SCOPES);
 export type Scope = v.InferOutput<typeof Scope>;
 
-export const PhraseDraft = v.object({
-  shortcut: boundedText(LIMITS.phraseShortcut),
-  text: boundedText(LIMITS.phraseText),
-});
-export type PhraseDraft = v.InferOutput<typeof PhraseDraft>;
+export const FIELD_LIMITS = {
+  shortcut: LIMITS.phraseShortcut,
+  text: LIMITS.phraseText,
+  title: LIMITS.knowledgeTitle,
+  body: LIMITS.knowledgeBody,
+  category: 40,
+};
+export type EntryField = keyof typeof FIELD_LIMITS;
 
-export const KnowledgeDraft = v.object({
-  title: boundedText(LIMITS.knowledgeTitle),
-  body: boundedText(LIMITS.knowledgeBody),
-  /** Empty for an entry in no category. */
-  category: boundedText(CATEGORY_LIMIT, 0),
-});
-export type KnowledgeDraft = v.InferOutput<typeof KnowledgeDraft>;
+export const ENTRY_FIELDS: Record<EntryKind, EntryField[]> = {
+  phrases: ['shortcut', 'text'],
+  knowledge: ['title', 'body', 'category'],
+};
 
-export type Draft = PhraseDraft | KnowledgeDraft;
+export const DRAFT_SCHEMAS = {
+  phrases: v.object({
+    shortcut: boundedText(FIELD_LIMITS.shortcut),
+    text: boundedText(FIELD_LIMITS.text),
+  }),
+  knowledge: v.object({
+    title: boundedText(FIELD_LIMITS.title),
+    body: boundedText(FIELD_LIMITS.body),
+    /** Empty for an entry in no category. */
+    category: boundedText(FIELD_LIMITS.category, 0),
+  }),
+};
+
+/** The part of an entry that a person writes. */
+export const Draft = v.union([DRAFT_SCHEMAS.phrases, DRAFT_SCHEMAS.knowledge]);
+export type Draft = v.InferOutput<typeof Draft>;
 
 const bookkeeping = {
   id: Id,
@@ -41,18 +54,16 @@ const bookkeeping = {
   deletedAt: orNull(Instant),
 };
 
-export const Phrase = v.object({ ...bookkeeping, shortcut: v.string(), text: v.string() });
-export type Phrase = v.InferOutput<typeof Phrase>;
+const Phrase = v.object({ ...bookkeeping, shortcut: v.string(), text: v.string() });
 
-export const KnowledgeEntry = v.object({
+const KnowledgeEntry = v.object({
   ...bookkeeping,
   title: v.string(),
   body: v.string(),
   category: v.string(),
 });
-export type KnowledgeEntry = v.InferOutput<typeof KnowledgeEntry>;
 
-export type Entry = Phrase | KnowledgeEntry;
+export type Entry = v.InferOutput<typeof Phrase | typeof KnowledgeEntry>;
 
 export const ENTRY_SCHEMAS: Record<EntryKind, v.GenericSchema<unknown, Entry>> = {
   phrases: Phrase,
@@ -87,7 +98,7 @@ export function mayChange(scope: Scope, agent: Pick<Agent, 'role'>): boolean {
 /** Creates, changes or brings back an entry. The app picks the id, so a repeat is harmless. */
 export const saveEntry = callable(
   'saveEntry',
-  v.object({ id: Id, scope: Scope, draft: v.union([PhraseDraft, KnowledgeDraft]) }),
+  v.object({ id: Id, scope: Scope, draft: Draft }),
 )<null>();
 
 export const deleteEntry = callable(

@@ -2,14 +2,14 @@ import * as v from 'valibot';
 import { callable } from './callables';
 import { toCsv } from './csv';
 import {
+  Draft,
+  ENTRY_FIELDS,
   EntryKind,
-  KnowledgeDraft,
-  PhraseDraft,
   Scope,
   categoryOf,
   contentOf,
   nameOf,
-  type Draft,
+  type EntryField,
 } from './library';
 
 /** The rows of one `importEntries` call. At their longest they still fit one commit. */
@@ -19,8 +19,6 @@ export const IMPORT_BATCH = 100;
 export const ENCODINGS = ['UTF-8', 'GB18030', 'UTF-16LE', 'UTF-16BE', 'windows-1252'] as const;
 export type Encoding = (typeof ENCODINGS)[number];
 
-export type Column = keyof PhraseDraft | keyof KnowledgeDraft;
-
 export interface RowPlace {
   /** Named only when rows come from more than one sheet. */
   sheet: string | null;
@@ -29,7 +27,7 @@ export interface RowPlace {
 }
 
 export type RowFault =
-  | { reason: 'required' | 'tooLong'; column: Column }
+  | { reason: 'required' | 'tooLong'; column: EntryField }
   | { reason: 'shortcutTaken' | 'shortcutRepeated' | 'extraCells' | 'brokenQuotes' };
 
 export type RowProblem = RowPlace & RowFault;
@@ -59,17 +57,12 @@ export const importEntries = callable(
   'importEntries',
   v.object({
     scope: Scope,
-    drafts: v.pipe(v.array(v.union([PhraseDraft, KnowledgeDraft])), v.maxLength(IMPORT_BATCH)),
+    drafts: v.pipe(v.array(Draft), v.maxLength(IMPORT_BATCH)),
   }),
 )<{ added: number }>();
 
-export const COLUMNS: Record<EntryKind, Column[]> = {
-  phrases: ['shortcut', 'text'],
-  knowledge: ['title', 'body', 'category'],
-};
-
 export function entriesToCsv(kind: EntryKind, drafts: Draft[]): string {
-  const header = COLUMNS[kind];
+  const header = ENTRY_FIELDS[kind];
   const rows = drafts.map((draft) => [nameOf(draft), contentOf(draft), categoryOf(draft)]);
   return toCsv([header, ...rows.map((row) => row.slice(0, header.length))]);
 }

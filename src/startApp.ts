@@ -1,10 +1,12 @@
 import { keepDrafts } from './composer';
 import { followInbox } from './inbox/followInbox';
+import { followLibrary } from './library/store';
 import { runOutbox } from './outbox';
 import { clearPhotosWhenDue } from './photos/clearPhotos';
 import { runPush } from './push/runPush';
-import { whileSignedIn, type Services } from './sync';
+import { onSignOut, whileSignedIn, type Services } from './sync';
 import { startSync } from './sync/startSync';
+import { discardSavedFiles } from './ui/saveFile';
 
 /** Starts everything that runs outside the screens. */
 export function startApp({ firebase, push }: Services): void {
@@ -13,5 +15,7 @@ export function startApp({ firebase, push }: Services): void {
   whileSignedIn(() => runPush(push));
   whileSignedIn(runOutbox);
   whileSignedIn(keepDrafts);
+  whileSignedIn(followLibrary);
+  onSignOut('copy', discardSavedFiles);
   clearPhotosWhenDue();
 }

@@ -1,12 +1,11 @@
-import type { EntryKind } from '../../../domain/library';
-import { COLUMNS, type Column } from '../../../domain/libraryImport';
+import { ENTRY_FIELDS, type EntryField, type EntryKind } from '../../../domain/library';
 import { fold } from '../../../domain/tokens';
 
 export interface Header {
   /** The index of the header row. */
   index: number;
   /** Each column's place in a row, or -1 for a category that the file lacks. */
-  places: [Column, number][];
+  places: [EntryField, number][];
 }
 
 const CONTENT = [
@@ -24,7 +23,7 @@ const CONTENT = [
 ];
 
 /** What people call each column, the surest name first. */
-const NAMES: Record<Column, string[]> = {
+const NAMES: Record<EntryField, string[]> = {
   shortcut: [
     'shortcut',
     'shortcode',
@@ -65,7 +64,7 @@ function bareName(cell: string): string {
 export function findHeader(rows: string[][], kind: EntryKind): Header | null {
   for (const [index, row] of rows.slice(0, ROWS_SEARCHED).entries()) {
     const names = row.map(bareName);
-    const places = COLUMNS[kind].map((column): [Column, number] => [
+    const places = ENTRY_FIELDS[kind].map((column): [EntryField, number] => [
       column,
       NAMES[column].map((name) => names.indexOf(name)).find((place) => place >= 0) ?? -1,
     ]);

@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 import { unguardCell } from '../../../domain/csv';
-import {
-  ENTRY_KINDS,
-  KnowledgeDraft,
-  PhraseDraft,
-  type Draft,
-  type EntryKind,
-} from '../../../domain/library';
+import { ENTRY_KINDS, DRAFT_SCHEMAS, type Draft, type EntryKind } from '../../../domain/library';
 import type { RowFault, RowPlace } from '../../../domain/libraryImport';
 import { LIMITS } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusals';
@@ -25,8 +19,7 @@ const isBlank = (cells: string[]): boolean => cells.every((cell) => cell.trim() 
 
 function readCells(cells: string[], { places }: Header, kind: EntryKind): Reading {
   const fields = places.map(([column, place]) => [column, unguardCell(cells[place] ?? '')]);
-  const schema = kind === 'phrases' ? PhraseDraft : KnowledgeDraft;
-  const result = v.safeParse(schema, Object.fromEntries(fields));
+  const result = v.safeParse(DRAFT_SCHEMAS[kind], Object.fromEntries(fields));
   if (result.success) return { draft: result.output };
   const [issue] = result.issues;
   const [column = 'text'] = places.find(([name]) => name === v.getDotPath(issue)) ?? [];

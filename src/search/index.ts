@@ -1,0 +1,1 @@
+export { openMessageSearch, SearchMessagesRow } from './SearchMessagesRow';

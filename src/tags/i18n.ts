@@ -1,0 +1,38 @@
+import { defineTexts } from '../i18n';
+
+export const { useText } = defineTexts('tags', {
+  en: {
+    title: 'Tags',
+    tag: 'Tag',
+    anyTag: 'Any tag',
+    addToConversation: 'Add tag',
+    change: 'Tags: {{names}}',
+    new: 'New tag',
+    add: 'Add',
+    edit: 'Edit tag',
+    name: 'Name',
+    required: 'Enter a name',
+    tooLong: 'Use at most {{limit}} characters',
+    first: 'Add your first tag',
+    purpose: 'Agents put tags on conversations. History filters by them, and reports count them.',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'It disappears from every conversation and report. This can’t be undone.',
+  },
+  zh: {
+    title: '标签',
+    tag: '标签',
+    anyTag: '全部标签',
+    addToConversation: '添加标签',
+    change: '标签：{{names}}',
+    new: '新标签',
+    add: '添加',
+    edit: '编辑标签',
+    name: '名称',
+    required: '请输入名称',
+    tooLong: '最多 {{limit}} 个字符',
+    first: '添加第一个标签',
+    purpose: '客服可为会话添加标签，历史记录可按标签筛选，报表会按标签统计。',
+    deleteTitle: '删除“{{name}}”？',
+    deleteMessage: '它将从所有会话和报表中消失，且无法恢复。',
+  },
+});

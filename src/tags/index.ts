@@ -1,0 +1,3 @@
+export { ConversationTags } from './ConversationTags';
+export { TagChips } from './TagChips';
+export { TagFilter } from './TagFilter';

@@ -1,10 +1,11 @@
 import type { VNode } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
+import type { Behaviour, Chat, ChatEntry, Platform } from '../../standins/api';
 import { PhoneComposer, type Content } from './PhoneComposer';
 import { tell, usePolled } from './requests';
 
 export interface PhoneOwner {
-  channel: 'wechat' | 'qq' | 'app';
+  channel: Platform;
   title: string;
   subtitle: string;
   userId: string;
@@ -13,22 +14,15 @@ export interface PhoneOwner {
   starter: string;
 }
 
-interface Line {
-  id: string;
-  from: 'customer' | 'business';
-  kind: 'text' | 'image' | 'closed';
-  text: string | null;
-  imageUrl: string | null;
-}
-
-const BEHAVIOURS = {
+const BEHAVIOURS: Record<Behaviour['mode'], string> = {
   normal: 'takes replies',
   refuse: 'refuses replies',
   busy: 'is overloaded',
   stall: 'does not answer',
+  drop: 'hangs up',
 };
 
-function ChatLine({ from, kind, text, imageUrl }: Line): VNode {
+function ChatLine({ from, kind, text, imageUrl }: ChatEntry): VNode {
   if (kind === 'closed') return <p class="aside">The conversation was closed</p>;
   return imageUrl ? <img class={from} src={imageUrl} alt="Photo" /> : <p class={from}>{text}</p>;
 }
@@ -36,7 +30,7 @@ function ChatLine({ from, kind, text, imageUrl }: Line): VNode {
 export function CustomerPhone(props: { owner: PhoneOwner; workspaceCode: string }): VNode {
   const { channel, title, subtitle, userId, displayName, starter } = props.owner;
   const customer = `/standins/${channel}/${encodeURIComponent(props.workspaceCode)}/customers/${userId}`;
-  const { answer, failed } = usePolled<{ messages: Line[] }>(`${customer}/messages`);
+  const { answer, failed } = usePolled<Chat>(`${customer}/messages`);
   const [problem, setProblem] = useState('');
   const [pending, setPending] = useState(false);
   const [mode, setMode] = useState('normal');

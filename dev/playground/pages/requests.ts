@@ -6,7 +6,9 @@ const POLL_MS = 700;
 export async function tell(method: string, path: string, body: object = {}): Promise<void> {
   const headers = { 'Content-Type': 'application/json' };
   const response = await fetch(path, { method, headers, body: JSON.stringify(body) });
-  if (!response.ok) throw new Error(await response.text());
+  if (response.ok) return;
+  const { error } = (await response.json()) as { error: { message: string } };
+  throw new Error(error.message);
 }
 
 /** The latest answer of one of the playground's own routes. */

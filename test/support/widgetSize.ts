@@ -1,4 +1,4 @@
-import { local } from '../dev/stack/local';
+import { local } from '../../dev/stack/local';
 
 export const WIDGET_BUDGET = { loader: 1500, all: 15_000 };
 

@@ -8,6 +8,7 @@ import { call } from './call';
 import { listenToQuery, listenToRecord, reviveListeners } from './listen';
 import { readRecord } from './read';
 import { defineCopy } from './savedCopy';
+import { firebase } from './services';
 import { useSessionStore } from './session';
 import { stopAll, type Stop } from './signal';
 

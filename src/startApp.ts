@@ -6,6 +6,7 @@ import { clearPhotosWhenDue } from './photos/clearPhotos';
 import { runPush } from './push/runPush';
 import { onSignOut, whileSignedIn, type Services } from './sync';
 import { startSync } from './sync/startSync';
+import { keepThreads } from './thread/keepThreads';
 import { discardSavedFiles } from './ui/saveFile';
 
 /** Starts everything that runs outside the screens. */
@@ -14,6 +15,7 @@ export function startApp({ firebase, push }: Services): void {
   whileSignedIn(followInbox);
   whileSignedIn(() => runPush(push));
   whileSignedIn(runOutbox);
+  whileSignedIn(keepThreads);
   whileSignedIn(keepDrafts);
   whileSignedIn(followLibrary);
   onSignOut('copy', discardSavedFiles);

@@ -4,6 +4,7 @@ import { clockTime } from '../i18n';
 import { openDetail } from '../navigation';
 import { useSession } from '../sync';
 import { OfflineStrip } from '../sync/OfflineStrip';
+import { StrandedReplies } from '../thread/StrandedReplies';
 import { Strip } from '../ui';
 import { changeStatus } from './changeStatus';
 import { useText } from './i18n';
@@ -18,6 +19,7 @@ export function InboxStrips(): ReactElement {
   return (
     <>
       <OfflineStrip />
+      <StrandedReplies />
       {autoBusyAt && (
         <Strip
           tone="warn"

@@ -13,6 +13,10 @@ function remove(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+export function photoBytes(uri: string): Promise<ArrayBuffer> {
+  return new File(uri).arrayBuffer();
+}
+
 export async function saveQueuedPhoto(id: string, uri: string): Promise<void> {
   await new File(uri).copy(newFile(queueFolder(), id));
 }

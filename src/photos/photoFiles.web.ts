@@ -6,8 +6,12 @@ const queue = createStore('magpie', 'queued-photos');
 /** Object URLs, the least recently used first. */
 const cache = new Map<string, string>();
 
+export async function photoBytes(uri: string): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}
+
 export async function saveQueuedPhoto(id: string, uri: string): Promise<void> {
-  await set(id, await (await fetch(uri)).arrayBuffer(), queue);
+  await set(id, await photoBytes(uri), queue);
 }
 
 export async function readQueuedPhoto(id: string): Promise<ArrayBuffer | undefined> {

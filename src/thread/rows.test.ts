@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { Message } from '../../domain/message';
 import type { OutboxItem } from '../outbox/item';
-import { buildRows } from './rows';
+import { buildRows, type Rating } from './rows';
 import { AGENT_ID, CONVERSATION_ID, message } from './thread.test.rig';
 
 const at = (time: string) => ({ sentAt: new Date(`2026-11-${time}`) });
@@ -21,8 +21,13 @@ function item(text: string, fields: Partial<OutboxItem> = {}): OutboxItem {
   };
 }
 
-const rowsOf = (messages: Message[], unsent: OutboxItem[] = [], hasOlder = false) =>
-  buildRows({ messages, unsent, hasOlder, agentId: AGENT_ID });
+function rowsOf(
+  messages: Message[],
+  { unsent = [] as OutboxItem[], hasOlder = false, rating = null as Rating | null } = {},
+) {
+  const additions = { landed: [], unsent, rating, agentId: AGENT_ID };
+  return buildRows({ messages, hasOlder, hasNewer: false }, additions);
+}
 
 const outline = (...thread: Parameters<typeof rowsOf>) =>
   rowsOf(...thread)
@@ -55,7 +60,7 @@ test('no reply borrows the state of its neighbour, and no note joins a reply', (
 
 test('unsent replies come last, under the newest heading, each failure with its own row', () => {
   const unsent = [item('b', { attempts: 6, lastError: 'unreachable' }), item('c'), item('d')];
-  expect(outline([message('a', at('04T09:00'))], unsent)).toBe(
+  expect(outline([message('a', at('04T09:00'))], { unsent })).toBe(
     '[day] a [status] b [unsent] c d [status]',
   );
 });
@@ -63,11 +68,11 @@ test('unsent replies come last, under the newest heading, each failure with its 
 test('an item that is already stored shows once, as stored', () => {
   const stored = message('a', mine);
   const failed = item('a', { clientId: stored.id, attempts: 6, lastError: 'unreachable' });
-  expect(outline([stored], [failed])).toBe('[day] a [status]');
+  expect(outline([stored], { unsent: [failed] })).toBe('[day] a [status]');
 });
 
 test('the first day gets no heading while it may have older messages', () => {
-  expect(outline([message('a')], [], true)).toBe('a [status]');
+  expect(outline([message('a')], { hasOlder: true })).toBe('a [status]');
 });
 
 test('a new message changes no row that stays', () => {
@@ -76,4 +81,13 @@ test('a new message changes no row that stays', () => {
   const kept = rowsOf([...thread, message('c')]).filter(({ key }) => before.has(key));
   expect(kept).toHaveLength(4);
   for (const row of kept) expect(row).toEqual(before.get(row.key));
+});
+
+test('a rating stays under its close when the customer comes back', () => {
+  const change = (type: 'closed' | 'returned', time: string) =>
+    message('', { sender: 'system', kind: 'note', systemNote: { type }, ...at(time) });
+  const rating = { score: 4, comment: null, at: at('03T14:10').sentAt };
+  expect(outline([change('closed', '03T14:05'), change('returned', '03T15:00')], { rating })).toBe(
+    '[day] [change] [rating] [change]',
+  );
 });

@@ -1,9 +1,13 @@
 import * as v from 'valibot';
+import type { Conversation } from '../../domain/conversation';
 import { MINUTE_MS } from '../../domain/limits';
 import { agentMessage, Message } from '../../domain/message';
 import { isPending, type OutboxItem } from '../outbox/item';
+import type { Timeline } from './timeline';
 
 const BLOCK_GAP_MS = 5 * MINUTE_MS;
+
+export type Rating = NonNullable<Conversation['rating']>;
 
 /**
  * What closes a block is a row of its own. A bubble's height thus depends on no neighbour, so
@@ -13,6 +17,7 @@ export type Row = { key: string } & (
   | { type: 'bubble'; message: Message; joined: boolean }
   | { type: 'day' | 'change' | 'status' | 'undelivered'; message: Message }
   | { type: 'unsent'; item: OutboxItem }
+  | { type: 'rating'; rating: Rating }
 );
 
 const drawn = new WeakMap<OutboxItem, Message>();
@@ -52,35 +57,54 @@ function closingRow(message: Message, item?: OutboxItem): Row {
   return item ? { key, type: 'unsent', item } : { key, type: 'undelivered', message };
 }
 
-interface Thread {
-  messages: readonly Message[];
-  /** They follow the stored messages whatever their times, as they will once they are stored. */
-  unsent: readonly OutboxItem[];
-  hasOlder: boolean;
-  agentId: string;
-}
-
-export function buildRows({ messages, unsent, hasOlder, agentId }: Thread): Row[] {
-  const items = new Map(unsent.map((item) => [item.clientId, item]));
-  for (const { id } of messages) items.delete(id);
-  const all = [...messages, ...[...items.values()].map((item) => messageFor(item, agentId))];
-
+function rowsOf(messages: Message[], items: Map<string, OutboxItem>, hasOlder: boolean): Row[] {
   const rows: Row[] = [];
-  let latest = hasOlder ? all[0] : undefined;
-  all.forEach((message, index) => {
+  let latest = hasOlder ? messages[0] : undefined;
+  messages.forEach((message, index) => {
     const key = message.id;
     // A reply queued last night sits under this morning's messages, and brings no heading back.
     if (!latest || message.sentAt > latest.sentAt) {
-      if (!latest || !sameDay(latest, message))
-        rows.push({ key: `day ${key}`, type: 'day', message });
+      const opensDay = !latest || !sameDay(latest, message);
+      if (opensDay) rows.push({ key: `day ${key}`, type: 'day', message });
       latest = message;
     }
     if (message.systemNote) {
       rows.push({ key, type: 'change', message });
       return;
     }
-    rows.push({ key, type: 'bubble', message, joined: sameBlock(all[index - 1], message) });
-    if (!sameBlock(message, all[index + 1])) rows.push(closingRow(message, items.get(key)));
+    rows.push({ key, type: 'bubble', message, joined: sameBlock(messages[index - 1], message) });
+    if (!sameBlock(message, messages[index + 1])) rows.push(closingRow(message, items.get(key)));
   });
   return rows;
+}
+
+/** A rating stands under the close that it is about. */
+function withRating(rows: Row[], rating: Rating): Row[] {
+  const index = rows.findLastIndex(
+    (row) => row.type === 'change' && row.message.sentAt <= rating.at,
+  );
+  if (index >= 0) rows.splice(index + 1, 0, { key: 'rating', type: 'rating', rating });
+  return rows;
+}
+
+interface Additions {
+  landed: readonly Message[];
+  /** They follow the stored messages whatever their times, as they will once they are stored. */
+  unsent: readonly OutboxItem[];
+  rating: Rating | null;
+  agentId: string;
+}
+
+export function buildRows(
+  { messages, hasOlder, hasNewer }: Timeline,
+  { landed, unsent, rating, agentId }: Additions,
+): Row[] {
+  const stored = [...messages, ...(hasNewer ? [] : landed)];
+  const items = new Map(hasNewer ? [] : unsent.map((item) => [item.clientId, item]));
+  for (const { id } of stored) items.delete(id);
+  const waiting = [...items.values()].map((item) => messageFor(item, agentId));
+
+  const rows = rowsOf([...stored, ...waiting], items, hasOlder);
+  const isLoaded = rating && (!hasNewer || messages.some(({ sentAt }) => sentAt > rating.at));
+  return isLoaded ? withRating(rows, rating) : rows;
 }

@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { message } from './thread.test.rig';
-import { fromRecent, PAGE_SIZE, withNewer, withOlder, withRecent, type Timeline } from './timeline';
+import {
+  fromRecent,
+  lastSeenOf,
+  notYetListed,
+  PAGE_SIZE,
+  withNewer,
+  withOlder,
+  withRecent,
+  type Timeline,
+} from './timeline';
 
 const thread = Array.from({ length: 1000 }, (_, index) => message(String(index)));
 const pageBefore = (end: number) => thread.slice(Math.max(0, end - PAGE_SIZE), end);
@@ -42,4 +51,20 @@ test('any mix of arrivals, pages and jumps gives a run with no hole and no repea
     }
   });
   fc.assert(property, { seed: 7 });
+});
+
+test('a confirmed reply stands in until the listener brings it or has passed it', () => {
+  const late = message('late', { sentAt: new Date('2026-11-04') });
+  const passed = message('passed', { sentAt: new Date('2026-11-01') });
+  expect(notYetListed([passed, thread[99]!, late], pageBefore(100))).toEqual([late]);
+});
+
+test('a customer message counts as seen once it is shown, or buried under replies', () => {
+  const reply = message('reply', { sender: 'agent' });
+  const latest = (day: string) => ({
+    lastCustomerMessageId: 'latest',
+    lastCustomerMessageAt: new Date(day),
+  });
+  expect(lastSeenOf(fromRecent([thread[0]!, reply]), latest('2026-11-05'))).toBe(thread[0]!.id);
+  expect(lastSeenOf(fromRecent([reply]), latest('2026-11-01'))).toBe('latest');
 });

@@ -1,3 +1,4 @@
+import type { Conversation } from '../../domain/conversation';
 import type { Message } from '../../domain/message';
 
 export const PAGE_SIZE = 40;
@@ -35,4 +36,30 @@ export function withOlder(timeline: Timeline, page: readonly Message[]): Timelin
 
 export function withNewer(timeline: Timeline, page: readonly Message[]): Timeline {
   return { ...timeline, messages: [...timeline.messages, ...page] };
+}
+
+export function withChanged(timeline: Timeline, changed: Message): Timeline {
+  const messages = timeline.messages.map((message) =>
+    message.id === changed.id ? changed : message,
+  );
+  return { ...timeline, messages };
+}
+
+/** Of the replies known to be stored, those that the newest page neither holds nor has passed. */
+export function notYetListed(landed: readonly Message[], recent: readonly Message[]): Message[] {
+  const passed = recent.length >= PAGE_SIZE ? recent[0]?.sentAt : undefined;
+  return landed.filter(
+    ({ id, sentAt }) => !recent.some((listed) => listed.id === id) && !(passed && sentAt < passed),
+  );
+}
+
+/** The last customer message on screen, which reading and closing both name to the server. */
+export function lastSeenOf(
+  { messages }: Timeline,
+  conversation: Pick<Conversation, 'lastCustomerMessageId' | 'lastCustomerMessageAt'>,
+): string | undefined {
+  const shown = messages.findLast(({ sender }) => sender === 'customer');
+  // Buried under a whole page of replies, it has been seen.
+  const buried = messages[0] && conversation.lastCustomerMessageAt < messages[0].sentAt;
+  return buried ? conversation.lastCustomerMessageId : shown?.id;
 }

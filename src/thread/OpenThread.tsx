@@ -1,0 +1,64 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Conversation } from '../../domain/conversation';
+import type { Message } from '../../domain/message';
+import { useViewParams } from '../navigation';
+import { reconnect, Unreachable, useConnection } from '../sync';
+import { OfflineStrip } from '../sync/OfflineStrip';
+import { ConversationTags } from '../tags';
+import { ErrorState, Loading, Screen } from '../ui';
+import { Messages, type MessagesHandle } from './Messages';
+import { holdThread, useRecent } from './recent';
+import { ThreadFooter } from './ThreadFooter';
+import { ThreadHeader } from './ThreadHeader';
+import { useAnnouncements } from './useAnnouncements';
+import { useMarkRead } from './useMarkRead';
+import { useSoughtMessage } from './useSoughtMessage';
+
+const NO_MESSAGES: Message[] = [];
+
+export function OpenThread({ conversation }: { conversation: Conversation }): ReactElement {
+  const { id, lastCustomerMessageId } = conversation;
+  const [params, setParams] = useViewParams<{ message: string }>();
+  const online = useConnection((connection) => connection.online);
+  const list = useRef<MessagesHandle>(null);
+
+  useEffect(() => holdThread(id), [id]);
+  const recent = useRecent(id);
+  const sought = useSoughtMessage(id, params.message);
+  const [lastSeenId, setLastSeenId] = useState<string>();
+  useMarkRead(conversation, lastSeenId === lastCustomerMessageId);
+  useAnnouncements(conversation, recent);
+
+  return (
+    <Screen header={<ThreadHeader conversation={conversation} lastSeenMessageId={lastSeenId} />}>
+      <OfflineStrip />
+      <ConversationTags conversation={conversation} />
+      <View style={styles.fill}>
+        {recent.thread && sought !== 'loading' ? (
+          <Messages
+            key={sought?.messageId}
+            ref={list}
+            conversation={conversation}
+            recent={recent.thread.messages}
+            landed={recent.thread.landed}
+            sought={sought}
+            onSeen={setLastSeenId}
+            onLeaveSought={() => setParams({ message: undefined })}
+          />
+        ) : !recent.thread && (recent.error || !online) ? (
+          <ErrorState error={recent.error ?? new Unreachable()} onRetry={() => reconnect()} />
+        ) : (
+          <Loading />
+        )}
+      </View>
+      <ThreadFooter
+        conversation={conversation}
+        messages={recent.thread?.messages ?? NO_MESSAGES}
+        onSend={() => list.current?.showNewest()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,10 +1,8 @@
-import {
-  AggregateQuery,
-  Firestore,
-  Query,
-  Transaction,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import { db } from '../../functions/src/shared/firebase';
+
+// The Admin SDK does not export this class.
+const AggregateQuery = db.collection('workspaces').count().constructor;
 
 export interface Operations {
   reads: number;

@@ -17,6 +17,8 @@ const UserId = v.pipe(
 
 const AppMessage = v.object({
   userId: UserId,
+  // Callbacks are signed with the same secret, and one sent back must not pass as the customer's.
+  sender: v.optional(v.literal('customer')),
   displayName: v.nullish(v.string()),
   avatarUrl: v.nullish(
     v.pipe(

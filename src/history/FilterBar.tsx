@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CHANNELS } from '../../domain/fields';
 import { useCommonText } from '../i18n';
 import { useAgents, useSession } from '../sync';
+import { TagFilter } from '../tags';
 import { choose, FilterChip, space } from '../ui';
 import { DateFilter } from './DateFilter';
 import type { HistoryFilters } from './filters';
@@ -70,6 +71,7 @@ export function FilterBar({ filters, onChange }: Props): ReactElement {
           onChange={(agent) => onChange({ agent })}
         />
       )}
+      <TagFilter value={filters.tag} onChange={(tag) => onChange({ tag })} />
     </View>
   );
 }

@@ -1,14 +1,14 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import type { Conversation } from '../../domain/conversation';
 import { ConversationList } from '../inbox/ConversationList';
 import { ConversationRow } from '../inbox/ConversationRow';
-import { matchingName } from '../inbox/matching';
 import { useNameSearch } from '../inbox/useNameSearch';
 import { useViewParams } from '../navigation';
+import { SearchMessagesRow } from '../search';
 import { useSession } from '../sync';
 import { OfflineStrip } from '../sync/OfflineStrip';
 import { Button, EmptyState, ErrorState, Header, Loading, Screen } from '../ui';
@@ -38,8 +38,7 @@ export function HistoryScreen(): ReactElement {
   const scope = session.isSupervisor ? 'all' : 'own';
   const spec = historyQuery(session, filters);
   const { rows, loadOlder, loadingOlder } = useClosedConversations(spec, filtered ? null : scope);
-  const search = useNameSearch(() => undefined);
-  const shown = useMemo(() => matchingName(rows.data ?? [], search.query), [rows, search.query]);
+  const search = useNameSearch(rows.data);
 
   function empty(): ReactElement {
     if (rows.status === 'loading') return <Loading />;
@@ -66,9 +65,10 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen header={header}>
       <OfflineStrip />
+      <SearchMessagesRow query={search.query} />
       <ConversationList
         key={JSON.stringify(filters)}
-        data={shown}
+        data={search.matches}
         renderItem={renderRow}
         // A search that matches little would otherwise page through the whole history.
         onEndReached={search.query ? undefined : loadOlder}

@@ -2,6 +2,7 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Conversation } from '../../domain/conversation';
+import { TagChips } from '../tags';
 import { Chip, space } from '../ui';
 import { useText } from './i18n';
 
@@ -22,6 +23,7 @@ export function Outcome({ conversation }: { conversation: Conversation }): React
           <Chip icon={StarIcon} tone={score > 2 ? 'warn' : 'bad'} label={`${score}/5`} />
         </View>
       )}
+      <TagChips tagIds={conversation.tagIds} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Conversation } from '../../domain/conversation';
-import { openConversation, useViewParams } from '../navigation';
+import { useViewParams } from '../navigation';
+import { SearchMessagesRow } from '../search';
 import { useSession } from '../sync';
 import { Header, Screen, Segmented } from '../ui';
 import { ConversationList } from './ConversationList';
@@ -26,13 +27,7 @@ export function InboxScreen(): ReactElement {
 
   const segments = SEGMENTS.filter((name) => name !== 'all' || isSupervisor);
   const segment = segments.find((name) => name === params.segment) ?? 'mine';
-  const listed = inbox[segment];
-
-  const search = useNameSearch((query) => {
-    const [first] = matchingName(listed ?? [], query);
-    if (first) openConversation(first.id);
-  });
-  const rows = useMemo(() => matchingName(listed ?? [], search.query), [listed, search.query]);
+  const search = useNameSearch(inbox[segment]);
 
   const header = (
     <Header
@@ -60,9 +55,10 @@ export function InboxScreen(): ReactElement {
   return (
     <Screen header={header}>
       <InboxStrips />
+      <SearchMessagesRow query={search.query} />
       <ConversationList
         key={segment}
-        data={rows}
+        data={search.matches}
         renderItem={renderRow}
         ListEmptyComponent={
           <EmptyInbox

@@ -29,7 +29,11 @@ export async function signIn(page: Page, agent: Agent, password = PASSWORD) {
   await page.locator('input').nth(1).fill(agent.email);
   await passwordField.fill(password);
   await passwordField.press('Enter');
-  await passwordField.waitFor({ state: 'detached', timeout: 60_000 });
+  const refusal = page.locator('main:has(input[type=password])').getByRole('alert');
+  const entered = page.locator('body:not(:has(input[type=password]))');
+  await entered.or(refusal).first().waitFor({ state: 'attached', timeout: 60_000 });
+  const [reason] = await refusal.allInnerTexts();
+  if (reason) throw new Error(`${agent.displayName} could not sign in: ${reason}`);
 }
 
 /** Saves .work/shots/<name>.png. */

@@ -2,7 +2,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CustomerDetails } from '../customer/CustomerDetails';
 import { useConversation } from '../inbox/useConversation';
-import { Screen, themedStyles } from '../ui';
+import { themedStyles } from '../ui';
 import { useText } from './i18n';
 
 interface Props {
@@ -17,15 +17,9 @@ const Customer = memo(function Customer({ conversationId }: Props): ReactElement
 
   return (
     <View role="region" aria-label={t('customerPanel')} style={styles.panel}>
-      <Screen>
-        {conversation && (
-          <CustomerDetails
-            key={conversation.customerId}
-            customerId={conversation.customerId}
-            conversationId={conversationId}
-          />
-        )}
-      </Screen>
+      {conversation && (
+        <CustomerDetails customerId={conversation.customerId} conversationId={conversationId} />
+      )}
     </View>
   );
 });

@@ -1,33 +1,14 @@
-import { router, useNavigation } from 'expo-router';
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useNavigationState } from 'expo-router/react-navigation';
-import { useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState, usePreventRemoveContext } from 'expo-router/react-navigation';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useOpenTappedPush } from '../push/useOpenTappedPush';
-import { haptics, useTheme, useWide } from '../ui';
+import { useTheme, useWide } from '../ui';
 import { PaneContext } from '../ui/layout';
-import { useDetails } from './details';
 import { Layer } from './Layer';
-import { Rail } from './Rail';
-import { TabBar, useTabBarCover } from './TabBar';
-import { homeTabOf, TABS, type Tab } from './tabs';
-
-function TabSwitcher({ state, navigation }: BottomTabBarProps): ReactElement {
-  const Switcher = useWide() ? Rail : TabBar;
-  const current = state.routes[state.index]?.name as Tab;
-
-  useLayoutEffect(() => useDetails.setState({ tab: current }), [current]);
-
-  function select(tab: Tab): void {
-    haptics.tap();
-    const params = { ...state.routes.find(({ name }) => name === tab)?.params };
-    // Dismissing lets an editor that is open beside the list ask about its changes first.
-    if (router.canDismiss())
-      router.dismissTo({ pathname: tab === 'index' ? '/' : `/${tab}`, params });
-    else navigation.navigate(tab, params);
-  }
-
-  return <Switcher current={current} onSelect={select} />;
-}
+import { useTabBarCover } from './TabBar';
+import { homeTabOf, TABS } from './tabs';
+import { TabSwitcher } from './TabSwitcher';
 
 function TabScreen({
   routeKey,
@@ -53,6 +34,7 @@ export function TabsLayout(): ReactElement {
   const tabBarPosition = useWide() ? 'left' : 'bottom';
   const stack = useNavigation();
   const [firstTab] = useState(() => homeTabOf(stack.getState()?.routes[1]?.name));
+  const guarded = Object.keys(usePreventRemoveContext().preventedRoutes).length > 0;
   useOpenTappedPush();
 
   return (
@@ -64,7 +46,7 @@ export function TabsLayout(): ReactElement {
         tabBarPosition,
         sceneStyle: { backgroundColor: colors.page },
       }}
-      tabBar={(props) => <TabSwitcher {...props} />}
+      tabBar={(props) => <TabSwitcher {...props} guarded={guarded} />}
       screenLayout={({ route, children }) => <TabScreen routeKey={route.key}>{children}</TabScreen>}
     >
       {TABS.map((tab) => (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { FONT_FAMILY } from './Text';
 import { themedStyles, useTheme } from './theme';
 import { radius, space, typography } from './tokens';
 
@@ -53,6 +54,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.panel,
     color: colors.ink,
+    fontFamily: FONT_FAMILY,
     fontSize: typography.body.fontSize,
   },
   focused: {

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { useTheme } from './theme';
 import { typography, type ColorName } from './tokens';
+
+/** The system font. The web's default list has none for Linux, and would fall back to Arial. */
+export const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Inter, system-ui, sans-serif',
+});
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -27,7 +32,7 @@ export function Text({
     <NativeText
       role={heading ? 'heading' : undefined}
       style={[
-        styles.contained,
+        styles.base,
         styles[variant],
         { color: colors[color] },
         bold && styles.bold,
@@ -42,7 +47,7 @@ export function Text({
 const styles = StyleSheet.create({
   ...typography,
   // A browser would otherwise let one long word push its box wider than the parent.
-  contained: { minWidth: 0, maxWidth: '100%' },
+  base: { fontFamily: FONT_FAMILY, minWidth: 0, maxWidth: '100%' },
   bold: { fontWeight: '700' },
   center: { textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { pressOnSpace } from './pressOnSpace';
 import { themedStyles } from './theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -28,6 +29,7 @@ export function Touchable({ label, role = 'button', style, ...props }: Props): R
         style,
         pressed && styles.pressed,
       ]}
+      {...(role !== 'button' && pressOnSpace)}
       {...props}
     />
   );
@@ -35,7 +37,7 @@ export function Touchable({ label, role = 'button', style, ...props }: Props): R
 
 const useStyles = themedStyles(({ colors }) => ({
   // Drawn inside the edge, where a card or a list can't clip it.
-  focusRing: { outlineOffset: -2 },
+  focusRing: { outlineOffset: -2, outlineColor: colors.accent },
   tinted: { backgroundColor: colors.pressed },
   pressed: { opacity: 0.72 },
 }));

@@ -11,6 +11,7 @@ const LISTED = [
   { name: 'send', keys: ['Enter'] },
   { name: 'newLine', keys: ['Shift', 'Enter'] },
   { name: 'help', keys: ['?'] },
+  { name: 'helpWhileTyping', keys: [ALT, '?'] },
 ] as const;
 
 export function ShortcutSheet(props: { open: boolean; onClose: () => void }): ReactElement {

@@ -18,6 +18,7 @@ export const { useText, text } = defineTexts('desktop', {
       send: 'Send',
       newLine: 'New line',
       help: 'Show this list',
+      helpWhileTyping: 'Show this list while typing',
     },
   },
   zh: {
@@ -37,6 +38,7 @@ export const { useText, text } = defineTexts('desktop', {
       send: '发送',
       newLine: '换行',
       help: '显示此列表',
+      helpWhileTyping: '输入时显示此列表',
     },
   },
 });

@@ -35,6 +35,8 @@ test('a held key walks the list but closes only one conversation', () => {
   expect(shortcutFor({ ...altC, repeat: true }, false)).toBeUndefined();
 });
 
-test('a question mark outside a field asks for the list', () => {
-  expect(shortcutFor({ key: '?', code: 'Slash', shiftKey: true }, false)).toBe('help');
+test('a question mark asks for the list, and needs Alt only inside a field', () => {
+  const questionMark = { key: '?', code: 'Slash', shiftKey: true };
+  expect(shortcutFor(questionMark, false)).toBe('help');
+  expect(shortcutFor({ ...questionMark, altKey: true }, true)).toBe('help');
 });

@@ -34,7 +34,7 @@ export function shortcutFor(press: KeyPress, typing: boolean): ShortcutName | 'h
   // Windows reports AltGr, which types characters, as Ctrl with Alt.
   if (press.isComposing || press.ctrlKey || press.metaKey) return undefined;
   if (!press.altKey) return press.key === '?' && !typing ? 'help' : undefined;
-  if (press.shiftKey) return undefined;
+  if (press.shiftKey) return press.code === 'Slash' ? 'help' : undefined;
 
   const name = SHORTCUT_NAMES.find((candidate) => SHORTCUTS[candidate] === press.code);
   // A held key may walk the list, but must not accept or close a whole queue.

@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { categoryOf, contentOf, kindOf, scopeOf, type Entry } from '../../domain/library';
 import { fullDate, useCommonText } from '../i18n';
-import { Card, Chip, Header, IconButton, Screen, space, Text, toast } from '../ui';
+import { Card, Chip, Header, IconButton, Screen, space, Text } from '../ui';
+import { copyText } from '../ui/copyText';
 import { labelOf } from './entryLook';
 import { useText } from './i18n';
 
@@ -12,10 +12,7 @@ export function EntryReader({ entry }: { entry: Entry }): ReactElement {
   const t = useText();
   const common = useCommonText();
   const category = categoryOf(entry);
-
-  async function copy(): Promise<void> {
-    if (await setStringAsync(contentOf(entry))) toast(common('copied'));
-  }
+  const copy = (): Promise<void> => copyText(contentOf(entry));
 
   const header = (
     <Header

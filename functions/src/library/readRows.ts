@@ -33,7 +33,7 @@ function* readTable({ sheet, header }: Table, kind: EntryKind): Generator<[numbe
     // Files that were pasted together repeat their header.
     if (header.places.every(([, place]) => cells[place] === titles[place])) continue;
 
-    if (sheet.brokenRows.has(index)) yield [index, { reason: 'brokenQuotes' }];
+    if (sheet.brokenRows?.has(index)) yield [index, { reason: 'brokenQuotes' }];
     else if (!isBlank(cells.slice(titles.length))) yield [index, { reason: 'extraCells' }];
     else yield [index, readCells(cells, header, kind)];
   }
@@ -55,6 +55,7 @@ export function readRows(
   if (!kind) throw new Refusal('noHeader');
 
   const tables = tablesOf(sheets, kind);
+  if (tables.some(({ sheet }) => sheet.cutShort)) throw new Refusal('tooManyRows');
   const rows: ReadRow[] = [];
   for (const table of tables) {
     const sheet = tables.length > 1 ? table.sheet.name : null;

@@ -28,6 +28,10 @@ export interface EmulatorOptions {
 // Not under .work/, since the Functions emulator watches no path with a dot folder in it.
 const stage = path.join(tmpdir(), `magpie-${portOffset}`);
 
+export function libDirOf(codebase: string): string {
+  return path.join(stage, codebase, 'lib');
+}
+
 function write(file: string, content: string): void {
   mkdirSync(path.dirname(path.join(stage, file)), { recursive: true });
   writeFileSync(path.join(stage, file), content);
@@ -43,7 +47,7 @@ async function stageCodebase(name: string, buildInto: BuildCodebase): Promise<vo
   write(`${name}/.env.local`, dotenv(functionsSettings));
   copyFileSync(fromRoot('functions/package.json'), path.join(stage, name, 'package.json'));
   symlinkSync(fromRoot('functions/node_modules'), path.join(stage, name, 'node_modules'));
-  await buildInto(path.join(stage, name, 'lib'));
+  await buildInto(libDirOf(name));
 }
 
 function emulatorConfig(codebases: string[], host: string): object {

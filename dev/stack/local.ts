@@ -1,4 +1,4 @@
-import { addressesAt, LOOPBACK, PROJECT_ID } from '../addresses';
+import { addressesAt, LOOPBACK } from '../addresses';
 
 export const portOffset = Number(process.env.MAGPIE_PORT_OFFSET ?? 0);
 
@@ -14,14 +14,4 @@ export const functionsSettings = {
   OUTBOUND_ALLOWED_ORIGINS: local.playgroundUrl,
   // Each held poll occupies an emulator process, and shutdown waits for it.
   WIDGET_HOLD_SECONDS: '2',
-};
-
-/** Lets server code run outside the Functions emulator, against the other emulators. */
-export const serverEnvironment = {
-  ...functionsSettings,
-  GCLOUD_PROJECT: PROJECT_ID,
-  FIREBASE_CONFIG: JSON.stringify({ projectId: PROJECT_ID }),
-  FIRESTORE_EMULATOR_HOST: new URL(local.firestoreUrl).host,
-  FIREBASE_AUTH_EMULATOR_HOST: new URL(local.authUrl).host,
-  METADATA_SERVER_DETECTION: 'none',
 };

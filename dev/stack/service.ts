@@ -48,15 +48,16 @@ export async function startService(service: Service): Promise<Stop> {
     process.off('exit', hangUp);
   };
 
-  const deadline = Date.now() + START_LIMIT_MS;
+  const deadline = performance.now() + START_LIMIT_MS;
   while (!service.isReady(readFileSync(log, 'utf8'))) {
-    if (child.exitCode !== null || child.signalCode !== null || Date.now() > deadline) {
+    if (child.exitCode !== null || child.signalCode !== null || performance.now() > deadline) {
       await stop();
       const lastLines = readFileSync(log, 'utf8').trim().split('\n').slice(-8).join('\n');
       throw new CommandError(`${lastLines}\nCould not start ${service.name}. See ${log}`);
     }
     await delay(100);
   }
+  child.once('exit', () => child.killed || console.error(`${service.name} stopped. See ${log}`));
   return stop;
 }
 

@@ -1,4 +1,2 @@
 import './portOffset';
-import { serverEnvironment } from '../../dev/stack/local';
-
-Object.assign(process.env, serverEnvironment);
+import '../../dev/stack/environment';

@@ -1,20 +1,8 @@
 import express from 'express';
-import type { CallableFunction, CallableRequest, HttpsFunction } from 'firebase-functions/https';
+import type { HttpsFunction } from 'firebase-functions/https';
 import { listen } from '../../dev/stack/listen';
-import type { Agent } from '../../domain/agent';
 
-/** Runs a callable's handler in this process, with the claims that the agent's token would hold. */
-export async function callAs<Output>(
-  agent: Agent | null,
-  handler: CallableFunction<unknown, Promise<Output>>,
-  data: unknown = {},
-): Promise<Output> {
-  const auth = agent && {
-    uid: agent.authSubject,
-    token: { workspaceId: agent.workspaceId, agentId: agent.id, role: agent.role },
-  };
-  return handler.run({ data, auth: auth ?? undefined } as unknown as CallableRequest);
-}
+export { callAs } from '../../dev/acting';
 
 /** Serves an HTTPS function from this process, with `rawBody` as the Functions runtime sets it. */
 export function serveFunction(handler: HttpsFunction) {

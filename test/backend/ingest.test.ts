@@ -79,6 +79,12 @@ test('text is kept whole up to 20,000 characters and refused beyond', async () =
   expect(await messagesOf(conversation)).toMatchObject([{ text: longest }]);
 });
 
+test('half an emoji does not cost the customer their message', async () => {
+  const { workspace } = await newTeam();
+  const conversation = await customerWrites(workspace, 'Lin', 'Thanks 😀'.slice(0, -1));
+  expect(await messagesOf(conversation)).toMatchObject([{ text: 'Thanks \ufffd' }]);
+});
+
 test('a nameless customer gets a name, until the channel supplies one', async () => {
   const { workspace } = await newTeam();
   expect(await customerWrites(workspace, 'u1', 'Hi', { displayName: ' ' })).toMatchObject({

@@ -37,7 +37,7 @@ function customerMessage(arrival: Arrival, sentAt: Date): Message {
     sender: 'customer',
     agentId: null,
     kind: content.kind,
-    text: content.kind === 'text' ? content.text : null,
+    text: content.kind === 'text' ? content.text.toWellFormed() : null,
     imageUrl: imageSize && imageUrlOf(conversationId, id),
     imageSize,
     imageSource: 'source' in content ? content.source : null,

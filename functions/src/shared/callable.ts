@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import { FUNCTIONS_REGION, type Callable } from '../../../domain/callables';
 import { Refusal, type RefusalReason } from '../../../domain/refusals';
 import { identifyCaller, type Caller } from './caller';
+import { wholeCharacters } from './wholeCharacters';
 
 const CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   notActive: 'permission-denied',
@@ -31,7 +32,8 @@ function callableFor<Who>(identify: (request: CallableRequest) => Promise<Who> |
     onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
       try {
         const who = await identify(request);
-        const input = v.safeParse(declaration.input, request.data);
+        const data: unknown = JSON.parse(JSON.stringify(request.data ?? null, wholeCharacters));
+        const input = v.safeParse(declaration.input, data);
         if (!input.success) throw new Refusal('invalidInput');
         return await handle(input.output, who);
       } catch (error) {

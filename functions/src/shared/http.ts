@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { FUNCTIONS_REGION } from '../../../domain/callables';
 import { LIMITS } from '../../../domain/limits';
 import { Refusal, type RefusalReason } from '../../../domain/refusals';
+import { wholeCharacters } from './wholeCharacters';
 
 /** Thrown by a route to answer `{error: {code, message}}`. */
 export class HttpRefusal extends Error {
@@ -38,7 +39,11 @@ export function checked<Data>(schema: v.GenericSchema<unknown, Data>, value: unk
   throw new HttpRefusal(400, 'invalid_request', message.slice(0, 200));
 }
 
-const Json = v.pipe(v.unknown(), v.string(), v.parseJson(undefined, 'not valid JSON'));
+const Json = v.pipe(
+  v.unknown(),
+  v.string(),
+  v.parseJson({ reviver: wholeCharacters }, 'not valid JSON'),
+);
 
 export function checkedJson<Data>(schema: v.GenericSchema<unknown, Data>, body: Buffer): Data {
   return checked(schema, checked(Json, new TextDecoder().decode(body)));

@@ -37,6 +37,7 @@ export async function loadDemo(allowedOrigins: string[]): Promise<void> {
     name: 'Teahouse',
     supervisor: v.parse(Invitation, first),
     autoAssign: false,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   const tags = TAGS.map((name) => ({ id: randomUUID(), name }));
   const workspace = { ...created.workspace, tags };

@@ -80,6 +80,16 @@ module.exports = defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    // Preact takes HTML attribute names.
+    files: ['widget/**', 'dev/playground/pages/**'],
+    rules: { 'react/no-unknown-property': 'off' },
+  },
+  {
+    // Playwright requires an object pattern as a fixture's first parameter.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['app/**', 'src/**/*.tsx', 'widget/**/*.{ts,tsx}'], rules: forbid(FIREBASE) },
   { files: ['domain/**'], ignores: ['**/*.test.ts'], rules: forbid(FIREBASE, PLATFORM) },
 );

@@ -8,6 +8,11 @@ export default defineConfig({
   outputDir: '.work/e2e',
   globalSetup: './test/setup/e2e.ts',
   workers: 1,
+  // With one worker, projects run in this order. The first one needs empty emulators.
+  projects: [
+    { name: 'first-run', testMatch: 'firstRun.spec.ts' },
+    { name: 'app', testIgnore: 'firstRun.spec.ts' },
+  ],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Generous limits: the first call of each function starts an emulator process.

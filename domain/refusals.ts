@@ -9,7 +9,8 @@ export const REFUSALS = {
 
   atCapacity: 'At capacity',
   alreadyTaken: 'Already taken by another agent',
-  conversationChanged: 'This conversation has changed',
+  // Callables use one message for every stale `version`. The app has its own text for this reason.
+  conversationChanged: 'Already taken by another agent',
   customerWroteAgain: 'The customer has written again',
   targetUnavailable: 'That agent is not online',
   sameAgent: 'That agent already has this conversation',

@@ -6,7 +6,6 @@ import { splitText } from './splitText';
 const WECHAT_TEXT_BYTES = 2048;
 
 // JSON would carry these as \u escapes, which WeChat refuses.
-// eslint-disable-next-line no-control-regex
 const UNSENDABLE = /[\0-\x08\v\f\x0e-\x1f\ud800-\udfff]/gu;
 
 function utf8Length(character: string): number {

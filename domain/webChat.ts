@@ -38,6 +38,8 @@ export interface ChatStatus {
   canRate: boolean;
 }
 
+export const FEED_PAGE_SIZE = 100;
+
 export interface ChatFeed {
   messages: ChatMessage[];
   cursor: number;

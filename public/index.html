@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* Matches React Native, where flex items do not shrink by default. */
+      svg {
+        flex-shrink: 0;
+      }
       noscript {
         color: #e6e8ee;
       }

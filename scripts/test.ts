@@ -9,17 +9,21 @@ const PARTS = {
   format: ['prettier --check --cache --cache-location .work/prettier', '.'],
   lint: ['eslint --max-warnings 0 --cache --cache-location .work/eslint', '.'],
   types: ['tsc --build', '. widget dev/playground/pages'],
+  unused: ['knip --no-progress'],
   unit: ['vitest run --project unit'],
+  native: ['jest --runInBand'],
+  bundles: ['vitest run --project bundles'],
   rules: ['vitest run --project rules'],
   backend: ['vitest run --project backend'],
   e2e: ['playwright test'],
+  soak: ['tsx test/soak/run.ts --short'],
   indexes: ['vitest run --project indexes'],
 } satisfies Record<string, [command: string, defaults?: string]>;
 
 type Part = keyof typeof PARTS;
 
 // These share ports, so they take turns. `indexes` reads what the ones before it recorded.
-const EMULATOR_LANE: Part[] = ['rules', 'backend', 'e2e', 'indexes'];
+const EMULATOR_LANE: Part[] = ['rules', 'backend', 'e2e', 'soak', 'indexes'];
 const ALL = Object.keys(PARTS) as Part[];
 const CLOSING_LINES = 6;
 

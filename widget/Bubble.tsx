@@ -19,10 +19,10 @@ function withLinks(words: string): (VNode | string)[] {
 
 export function Bubble({ entry, isLast }: { entry: Entry; isLast: boolean }): VNode {
   const { sendState = 'sent' } = entry;
-  const mine = entry.sender === 'customer';
+  const side = entry.sender === 'customer' ? 'mine' : 'theirs';
   const failed = sendState === 'failed' || sendState === 'tooFast';
   return (
-    <div class={mine ? 'mine' : 'theirs'}>
+    <div class={side} role="group" aria-label={text[side]}>
       {entry.text ? <p class="bubble">{withLinks(entry.text)}</p> : <Picture {...entry} />}
       {failed ? (
         <small class="problem">
@@ -31,7 +31,7 @@ export function Bubble({ entry, isLast }: { entry: Entry; isLast: boolean }): VN
           <button onClick={() => discard(entry)}>{text.discard}</button>
         </small>
       ) : (
-        mine && isLast && <small>{text[sendState]}</small>
+        side === 'mine' && isLast && <small>{text[sendState]}</small>
       )}
     </div>
   );

@@ -4,7 +4,7 @@ import { LIMITS } from '../domain/limits';
 import { countCharacters } from '../domain/text';
 import { typingSignaller } from '../domain/typing';
 import { request } from './api';
-import { IconButton, ICONS } from './IconButton';
+import { IconButton, ICONS } from './icons';
 import { send } from './outbox';
 import { dataUrlOf, preparePhoto } from './photo';
 import { state, type Photo } from './state';
@@ -59,7 +59,11 @@ export function Composer(): VNode {
   }
 
   return (
-    <div class="composer" onDrop={(event) => attach(event, event.dataTransfer)}>
+    <div
+      class="composer"
+      onDragOver={(event) => event.preventDefault()}
+      onDrop={(event) => attach(event, event.dataTransfer)}
+    >
       {(tooLong || badPhoto) && (
         <small class="problem" role="alert">
           {tooLong ? text.tooLong : text.badPhoto}
@@ -76,21 +80,23 @@ export function Composer(): VNode {
         </div>
       )}
       <div class="field">
-        <textarea
-          ref={field}
-          rows={1}
-          autofocus
-          enterkeyhint="send"
-          aria-label={text.message}
-          placeholder={text.message}
-          value={draft}
-          onInput={(event) => write(event.currentTarget.value)}
-          onKeyDown={sendOnEnter}
-          onPaste={(event) => {
-            // Office puts a picture of the copied text beside the text itself.
-            if (!event.clipboardData?.getData('text/rtf')) attach(event, event.clipboardData);
-          }}
-        />
+        <div class="autosize" data-text={draft}>
+          <textarea
+            ref={field}
+            rows={1}
+            autofocus
+            enterkeyhint="send"
+            aria-label={text.message}
+            placeholder={text.message}
+            value={draft}
+            onInput={(event) => write(event.currentTarget.value)}
+            onKeyDown={sendOnEnter}
+            onPaste={(event) => {
+              // Office puts a picture of the copied text beside the text itself.
+              if (!event.clipboardData?.getData('text/rtf')) attach(event, event.clipboardData);
+            }}
+          />
+        </div>
         <input
           ref={picker}
           type="file"

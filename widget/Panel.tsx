@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 import { Composer } from './Composer';
-import { IconButton, ICONS } from './IconButton';
+import { Icon, IconButton, ICONS } from './icons';
 import { state } from './state';
 import { text } from './texts';
 import { Thread } from './Thread';
@@ -11,6 +11,7 @@ export function Panel({ onClose }: { onClose: () => void }): VNode {
   return (
     <>
       <div class="header filled">
+        <Icon path={ICONS.headset} />
         <div hidden={title === undefined && !trouble}>
           <h2 id="title">{title || text.title}</h2>
           <p role="status">{state.state === 'active' ? text.active : idle}</p>

@@ -2,6 +2,7 @@ import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import { LIMITS } from '../domain/limits';
 import { request } from './api';
+import { Icon, ICONS } from './icons';
 import { state, update } from './state';
 import { load, save } from './storage';
 import { text } from './texts';
@@ -39,9 +40,7 @@ export function RatingCard(): VNode | null {
               aria-label={text.stars(stars)}
               onClick={() => setScore(stars)}
             />
-            <svg viewBox="0 0 24 24">
-              <path d="m12 2 3 6.5 7 1-5 5 1 7-6-3.5-6 3.5 1-7-5-5 7-1z" />
-            </svg>
+            <Icon path={ICONS.star} />
           </label>
         ))}
       </div>

@@ -1,6 +1,7 @@
-import type { ChatFeed, ChatSettings } from '../domain/webChat';
+import { FEED_PAGE_SIZE, type ChatFeed, type ChatSettings } from '../domain/webChat';
 import { hasToken, requestJson, statusOf } from './api';
 import { state, update, type Entry } from './state';
+import { removeFromOutbox } from './unsent';
 
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 30_000;
@@ -16,12 +17,12 @@ function show({ messages, status, cursor: next }: ChatFeed): void {
   // The cursor goes back only when the visitor's history has been erased.
   const earlier = next < cursor ? [] : state.messages.filter(isAbsent);
   cursor = next;
+  for (const entry of state.outbox) if (!isAbsent(entry)) removeFromOutbox(entry);
   clearTimeout(typingTimer);
   typingTimer = setTimeout(() => update({ typingMs: 0 }), status.typingMs);
   update({
     ...status,
     messages: [...earlier, ...messages],
-    outbox: state.outbox.filter(isAbsent),
     trouble: undefined,
   });
 }
@@ -45,8 +46,9 @@ export async function follow(): Promise<void> {
       }
       if (!hasToken()) return;
       const query = `after=${cursor}&tag=${state.tag ?? ''}&wait=${state.open ? 1 : 0}`;
-      show(await requestJson<ChatFeed>(`messages?${query}`, options));
-      if (state.open) {
+      const feed = await requestJson<ChatFeed>(`messages?${query}`, options);
+      show(feed);
+      if (state.open || feed.messages.length === FEED_PAGE_SIZE) {
         pauseMs = FIRST_PAUSE_MS;
         continue;
       }

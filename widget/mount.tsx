@@ -1,11 +1,12 @@
 import { render } from 'preact';
 import { follow } from './feed';
 import { addStyles, storageKey, type Host } from './host';
-import { flush, resumeOutbox } from './outbox';
+import { flush } from './outbox';
 import { Panel } from './Panel';
 import { onUpdate, state, update } from './state';
 import { API, load, save } from './storage';
 import { speakChinese, text } from './texts';
+import { restoreOutbox } from './unsent';
 
 /** On such a screen the panel fills the window, and so takes the page's focus too. */
 const SMALL_SCREEN = '(max-width:520px),(max-height:520px)';
@@ -17,6 +18,17 @@ function drawLauncher(launcher: HTMLElement): void {
   const look = state.open ? 'close' : unread ? 'openUnread' : 'open';
   launcher.setAttribute('data-look', look);
   launcher.setAttribute('aria-label', text[look]);
+}
+
+/** An on-screen keyboard shrinks only the visual viewport, not the layout viewport. */
+function trackVisualViewport({ style }: HTMLElement, viewport: VisualViewport): void {
+  const updateBounds = (): void => {
+    style.setProperty('--top', `${viewport.scale > 1 ? 0 : viewport.offsetTop}px`);
+    style.setProperty('--height', `${viewport.height * Math.max(1, viewport.scale)}px`);
+  };
+  viewport.addEventListener('resize', updateBounds);
+  viewport.addEventListener('scroll', updateBounds);
+  updateBounds();
 }
 
 /** Takes the launcher over from the loader. */
@@ -32,6 +44,7 @@ export function mount({ root, launcher, chinese, displayName }: Host, open: bool
 
   if (chinese) speakChinese();
   addStyles(root, STYLES);
+  if (visualViewport) trackVisualViewport(dialog, visualViewport);
   dialog.setAttribute('aria-labelledby', 'title');
   dialog.onclose = () => setOpen(dialog.open);
   dialog.onkeydown = (event) => {
@@ -52,6 +65,7 @@ export function mount({ root, launcher, chinese, displayName }: Host, open: bool
   addEventListener('storage', ({ key }) => key === storageKey(API, 'token') && follow());
 
   state.displayName = displayName;
-  resumeOutbox();
+  restoreOutbox();
+  void flush();
   setOpen(open);
 }

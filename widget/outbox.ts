@@ -1,10 +1,9 @@
 import { hasToken, request, requestJson, statusOf } from './api';
 import { follow } from './feed';
 import { state, update, type Entry, type Photo } from './state';
-import { loadAll, save } from './storage';
+import { save } from './storage';
+import { addToOutbox, markSent, removeFromOutbox } from './unsent';
 
-// A key for each message, so that two tabs cannot overwrite each other's.
-const PREFIX = 'unsent/';
 const TEXT_LIMIT_MS = 20_000;
 
 let sending = false;
@@ -41,8 +40,9 @@ export async function flush(): Promise<void> {
   for (let [entry] = waiting(); entry; [entry] = waiting()) {
     try {
       await post(entry);
-      entry.sendState = 'sent';
-      save(PREFIX + entry.id);
+      markSent(entry);
+      // Restarts the feed, which may be in backoff after the same outage.
+      if (state.trouble) void follow();
     } catch (error) {
       const status = statusOf(error);
       // Later messages must not overtake this one, unless the fault lies in the message itself.
@@ -57,18 +57,11 @@ export async function flush(): Promise<void> {
 export function send(content: Photo | { text: string }): void {
   const after = Date.parse(state.outbox.at(-1)?.sentAt ?? '') || 0;
   const sentAt = new Date(Math.max(Date.now(), after + 1)).toISOString();
-  const entry: Entry = { ...content, id: newId(), sender: 'customer', sentAt };
-  save(PREFIX + entry.id, entry);
-  state.outbox.push(entry);
+  addToOutbox({ ...content, id: newId(), sender: 'customer', sentAt });
   void flush();
 }
 
 export function discard(entry: Entry): void {
-  save(PREFIX + entry.id);
-  update({ outbox: state.outbox.filter((other) => other !== entry) });
-}
-
-export function resumeOutbox(): void {
-  state.outbox = loadAll<Entry>(PREFIX).sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt));
-  void flush();
+  removeFromOutbox(entry);
+  update();
 }

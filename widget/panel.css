@@ -48,10 +48,11 @@ dialog[open] {
 }
 
 dialog:modal {
-  inset: 0;
+  inset: var(--top) 0 auto;
   min-width: 100%;
   max-width: 100%;
-  min-height: 100%;
+  height: var(--height);
+  max-height: none;
   padding: env(safe-area-inset-top) 0 env(safe-area-inset-bottom);
   border-radius: 0;
 }
@@ -109,8 +110,18 @@ svg {
   flex: none;
   align-items: center;
   min-height: 76px;
-  padding: 16px 12px 16px 20px;
+  padding: 16px 12px 16px 16px;
   font-size: 13px;
+}
+
+.header > svg {
+  flex: none;
+  width: 44px;
+  margin-right: 12px;
+  padding: 10px;
+  border-radius: 50%;
+  background: var(--on-color);
+  color: var(--color);
 }
 
 .header .icon {
@@ -159,9 +170,11 @@ h2 {
   border-color: #5b6474;
 }
 
-textarea {
+textarea,
+.autosize::after {
   width: 100%;
   max-height: 132px;
+  margin: 0;
   padding: 11px 12px;
   border: 0;
   background: none;
@@ -170,10 +183,25 @@ textarea {
   /* Below this size, iOS zooms the page when the field is focused. */
   font-size: 16px;
   resize: none;
-  field-sizing: content;
 }
 
-.field textarea {
+.autosize {
+  position: relative;
+  flex: 1;
+}
+
+/* A hidden copy of the text sets the textarea height. */
+.autosize::after {
+  content: attr(data-text) ' ';
+  box-sizing: border-box;
+  overflow: hidden;
+  white-space: pre-wrap;
+  visibility: hidden;
+}
+
+.autosize textarea {
+  position: absolute;
+  height: 100%;
   outline: 0;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Router, type Request, type RequestHandler, type Response as Reply } from 'express';
+import { Response } from 'undici';
 import * as v from 'valibot';
 import { HOUR_MS } from '../../domain/limits';
 import { jsonBody } from './body';
@@ -91,8 +92,8 @@ async function send({ world, business, request, reply }: Call): Promise<Result> 
 async function upload({ world, request }: Call): Promise<Result> {
   const headers = { 'content-type': request.get('content-type') ?? '' };
   const form = await new Response(request.body, { headers }).formData();
-  const file = Object.fromEntries(form).media;
-  if (!(file instanceof File) || !request.get('content-length')) return 41005;
+  const file = form.get('media');
+  if (!file || typeof file === 'string' || !request.get('content-length')) return 41005;
   const bytes = Buffer.from(await file.arrayBuffer());
   const named = /\.(\w+)$/.exec(file.name)?.[1]?.replace('jpg', 'jpeg');
   if (request.query.type !== 'image' || !named || imageType(bytes) !== named) return 40005;

@@ -27,7 +27,7 @@ export function ChannelEditor({ channel, record }: Props): ReactElement {
   const common = useCommonText();
   const online = useConnection((connection) => connection.online);
   const form = useForm({
-    resolver: valibotResolver(formSchema(channel, record), { abortPipeEarly: true }),
+    resolver: valibotResolver(formSchema(channel, record)),
     values: typedValues(channel, record?.settings),
     resetOptions: { keepDirtyValues: true },
   });

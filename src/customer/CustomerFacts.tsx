@@ -1,20 +1,16 @@
-import { setStringAsync } from 'expo-clipboard';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Customer } from '../../domain/customer';
 import { fullDate, useCommonText } from '../i18n';
-import { Avatar, Card, IconButton, Row, space, Text, toast } from '../ui';
+import { Avatar, Card, IconButton, Row, space, Text } from '../ui';
+import { copyText } from '../ui/copyText';
 import { useText } from './i18n';
 
 export function CustomerFacts({ customer }: { customer: Customer }): ReactElement {
   const t = useText();
   const common = useCommonText();
   const { id, avatarUrl, channel, channelUserId, displayName, firstSeenAt } = customer;
-
-  async function copyUserId(): Promise<void> {
-    if (await setStringAsync(channelUserId)) toast(common('copied'));
-  }
 
   return (
     <>
@@ -30,7 +26,12 @@ export function CustomerFacts({ customer }: { customer: Customer }): ReactElemen
           title={t('userId')}
           subtitle={channelUserId}
           trailing={
-            <IconButton kind="plain" icon={CopyIcon} label={t('copyUserId')} onPress={copyUserId} />
+            <IconButton
+              kind="plain"
+              icon={CopyIcon}
+              label={t('copyUserId')}
+              onPress={() => copyText(channelUserId)}
+            />
           }
         />
         <Row title={t('firstSeen')} value={fullDate(firstSeenAt)} />

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { create } from 'zustand';
 import { setPreferences, usePreferences } from '../me/preferences';
 import { Row, SwitchRow } from '../ui';
-import { chime } from './chime.web';
 import { useText } from './i18n';
 import { ShortcutSheet } from './ShortcutSheet.web';
 import { useAlerts } from './useAlerts.web';
@@ -27,11 +26,7 @@ export function DesktopExtras(): ReactElement {
 export function DesktopRows(): ReactElement {
   const t = useText();
   const sound = usePreferences((preferences) => preferences.sound);
-
-  function setSound(on: boolean): void {
-    setPreferences({ sound: on });
-    if (on) chime();
-  }
+  const setSound = (on: boolean): void => setPreferences({ sound: on });
 
   return (
     <>

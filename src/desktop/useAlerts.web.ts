@@ -35,7 +35,8 @@ export function useAlerts(): void {
       onArrival(({ conversation }) => {
         try {
           if (usePreferences.getState().sound) chime();
-          if (document.hidden && Notification.permission === 'granted') notify(conversation.id);
+          const hidden = document.visibilityState === 'hidden';
+          if (hidden && Notification.permission === 'granted') notify(conversation.id);
         } catch (error) {
           // Browsers on phones refuse a page's notifications, which must not stop the inbox.
           console.warn('The browser refused an alert', error);

@@ -18,11 +18,11 @@ function notAmong<R extends Row>(rows: R[]): (row: R) => boolean {
  * the older pages; when it no longer meets them at all, they are let go.
  */
 export function withFirstPage<R extends Row, Cursor>(
-  shown: Pages<R, Cursor> | undefined,
+  shown: Pages<R, Cursor>,
   first: Pages<R, Cursor>,
 ): Pages<R, Cursor> {
   const last = first.records.at(-1);
-  if (!shown || !last || !first.next) return first;
+  if (!last || !first.next) return first;
 
   const join = shown.records.findIndex(
     ({ id, version }) => id === last.id && version === last.version,

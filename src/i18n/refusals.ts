@@ -4,7 +4,7 @@ import { commonText } from './common';
 import { defineTexts } from './defineTexts';
 
 const { text } = defineTexts('refusals', {
-  en: REFUSALS,
+  en: { ...REFUSALS, conversationChanged: 'This conversation has changed' },
   zh: {
     notActive: '该账号在此工作区未启用',
     supervisorsOnly: '只有主管可以执行此操作',

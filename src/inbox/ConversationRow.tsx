@@ -51,10 +51,12 @@ export function ConversationRow({
         <Avatar seed={customerId} uri={customerAvatarUrl} size={46} channel={channel} />
         <View style={styles.lines}>
           <View style={styles.line}>
-            <Text variant="row" bold={unread} numberOfLines={1} style={styles.name}>
-              {customerName}
-            </Text>
-            <View style={styles.chip}>{chip}</View>
+            <View style={[styles.line, styles.nameAndChip]}>
+              <Text variant="row" bold={unread} numberOfLines={1} style={styles.name}>
+                {customerName}
+              </Text>
+              <View style={styles.chip}>{chip}</View>
+            </View>
             {conversation.state !== 'waiting' && (
               <Text variant="caption" color={unread ? 'accent' : 'quiet'} style={styles.time}>
                 {listTime(conversation.closedAt ?? conversation.lastMessageAt, now)}
@@ -93,9 +95,10 @@ const useStyles = themedStyles(({ colors }) => ({
   besideAction: { paddingRight: space.md },
   lines: { flex: 1, gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  nameAndChip: { flex: 1 },
   name: { flexShrink: 1 },
-  chip: { maxWidth: '60%' },
-  time: { marginLeft: 'auto', flexShrink: 0 },
+  chip: { maxWidth: '65%' },
+  time: { flexShrink: 0 },
   spokenOnly: { position: 'absolute' },
   action: { maxWidth: '40%', paddingRight: space.lg },
 }));

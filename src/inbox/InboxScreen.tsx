@@ -10,7 +10,6 @@ import { EmptyInbox } from './EmptyInbox';
 import { useText } from './i18n';
 import { InboxRow } from './InboxRow';
 import { InboxStrips } from './InboxStrips';
-import { matchingName } from './matching';
 import { useQueueShortcuts } from './shortcuts';
 import { StatusPill } from './StatusPill';
 import { SEGMENTS, useInbox } from './store';

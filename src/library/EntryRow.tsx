@@ -51,6 +51,6 @@ const useStyles = themedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
   category: { maxWidth: '35%' },
-  note: { marginLeft: 'auto' },
+  note: { marginLeft: 'auto', flexShrink: 0 },
   text: { fontWeight: '400' },
 }));

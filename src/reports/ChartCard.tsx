@@ -99,7 +99,7 @@ export function ChartCard({ title, summary, kind, columns, series }: Props): Rea
             {ticks.map(plot.y).map((y) => (
               <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.line} />
             ))}
-            <Marks series={series} plot={plot} chosen={chosen} />
+            {width > 0 && <Marks series={series} plot={plot} chosen={chosen} />}
           </Svg>
           {labels.map(
             (label, column) =>

@@ -60,6 +60,6 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
-  time: { marginLeft: 'auto' },
+  time: { marginLeft: 'auto', flexShrink: 0 },
   marked: { backgroundColor: colors.accentSoft },
 }));

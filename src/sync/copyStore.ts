@@ -1,10 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Erasure } from '../../domain/erasure';
 import { COPY_BYTES, ENTRY_BYTES, keysToEvict, type Entry } from './eviction';
 import { keyOf, keysUnder, removeKeys } from './storage';
+
+export type ErasedIds = Pick<Erasure, 'customerId' | 'conversationIds'>;
 
 // A stored value is `<savedAt> <keep>\n<json>`. Each entry describes itself, so there is no index
 // for two browser tabs to fight over; this map only spares reading them all for each save.
 const measured = new Map<string, Entry>();
+// Conversation ids are never reused, so an entry that contains one of these is stale.
+const erasedConversationIds: string[] = [];
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** One change at a time. The copy is disposable, so a storage failure only loses that change. */
@@ -31,6 +36,10 @@ async function remove(keys: string[]): Promise<void> {
   await removeKeys(keys);
 }
 
+function containsAnyId(content: string, ids: string[]): boolean {
+  return ids.some((id) => content.includes(id));
+}
+
 export function readCopy(key: string): Promise<string | null> {
   return inTurn(async () => {
     const stored = await AsyncStorage.getItem(key);
@@ -43,7 +52,8 @@ export async function writeCopy(key: string, json: string, keep: boolean): Promi
   const entry = measure(key, stored);
 
   await inTurn(async () => {
-    if (entry.bytes > ENTRY_BYTES) return remove([key]);
+    const isErased = containsAnyId(key + json, erasedConversationIds);
+    if (isErased || entry.bytes > ENTRY_BYTES) return remove([key]);
     const otherKeys = (await keysUnder(keyOf('copy'))).filter((other) => other !== key);
     const others = await Promise.all(otherKeys.map(entryAt));
     const evicted = keysToEvict([...others, entry], COPY_BYTES);
@@ -66,9 +76,10 @@ export async function removeCopies(
   });
 }
 
-export function removeCopiesMentioning(ids: string[]): Promise<void> {
-  return removeCopies(async (key) => {
-    const content = `${key}${await AsyncStorage.getItem(key)}`;
-    return ids.some((id) => content.includes(id));
-  });
+/** Also rejects later writes: a listener can deliver a conversation after its erasure. */
+export function removeErasedCopies({ customerId, conversationIds }: ErasedIds): Promise<void> {
+  erasedConversationIds.push(...conversationIds);
+  return removeCopies(async (key) =>
+    containsAnyId(`${key}${await AsyncStorage.getItem(key)}`, [customerId, ...conversationIds]),
+  );
 }

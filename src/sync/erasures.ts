@@ -3,7 +3,7 @@ import { Instant } from '../../domain/fields';
 import { paths } from '../../domain/paths';
 import { listenToQuery } from './listen';
 import type { QuerySpec } from './query';
-import { defineCopy, forgetMentionsOf } from './savedCopy';
+import { applyErasure, defineCopy } from './savedCopy';
 import type { Session } from './session';
 import { createSignal, type Stop } from './signal';
 
@@ -24,7 +24,7 @@ export function followErasures({ workspaceId }: Session): Stop {
     upTo = newest;
     for (const erasure of fresh) {
       erased.emit(erasure);
-      await forgetMentionsOf([erasure.customerId, ...erasure.conversationIds]);
+      await applyErasure(erasure);
     }
     appliedUpTo.save(newest, { keep: true });
   }

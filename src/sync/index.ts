@@ -6,7 +6,7 @@ export { AuthFailure, changePassword, sendPasswordEmail } from './credentials';
 export { onCustomerErased } from './erasures';
 export { onSignOut, whileSignedIn } from './jobs';
 export { listenToQuery, listenToRecord, reviveListeners } from './listen';
-export type { Cursor, Filter, QuerySpec } from './query';
+export type { Filter, QuerySpec } from './query';
 export { readPage, readRecord, type Page } from './read';
 export { refresh } from './refresh';
 export { defineCopy, forgetConversation, savedAmong } from './savedCopy';

@@ -1,4 +1,4 @@
-import { readCopy, removeCopies, removeCopiesMentioning, writeCopy } from './copyStore';
+import { readCopy, removeCopies, removeErasedCopies, writeCopy, type ErasedIds } from './copyStore';
 import { parseStored, type Schema } from './schema';
 import { keyOf, keysUnder } from './storage';
 
@@ -66,8 +66,8 @@ export function forgetConversation(conversationId: string): Promise<void> {
   return dropCopies(isUnder(conversationId));
 }
 
-export async function forgetMentionsOf(ids: string[]): Promise<void> {
-  await Promise.all([flushCopies(), removeCopiesMentioning(ids)]);
+export async function applyErasure(erasedIds: ErasedIds): Promise<void> {
+  await Promise.all([flushCopies(), removeErasedCopies(erasedIds)]);
 }
 
 /** Turned off at sign-out, so that a screen on its way out can't save anything again. */

@@ -34,7 +34,7 @@ function TagSheet({ tag, onClosed }: { tag: Tag; onClosed: () => void }): ReactE
   return (
     <Sheet title={t('edit')} open={open} onClose={close} onClosed={onClosed}>
       <TagForm tag={tag} onSaved={close} />
-      <Button kind="danger" label={common('delete')} onPress={remove} />
+      <Button kind="danger" label={t('delete')} onPress={remove} />
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { LIMITS } from '../../domain/limits';
 import { Refusal } from '../../domain/refusals';
 import { Invitation, inviteAgent } from '../../domain/team';
 import { commonText, errorText } from '../i18n';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { call, sendPasswordEmail, useConnection, useSession } from '../sync';
 import { Button, confirm, FormField, Text, toast } from '../ui';
 import { CardsScreen } from './CardsScreen';
@@ -36,10 +36,13 @@ function Invite(): ReactElement {
   });
   const { isDirty, isSubmitting } = formState;
 
-  usePreventRemove(isDirty && !sent, async ({ data }) => {
-    const question = { title: t('discardInvitation'), confirmLabel: commonText('discard') };
-    if (await confirm({ ...question, destructive: true })) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isDirty && !sent, () =>
+    confirm({
+      title: t('discardInvitation'),
+      confirmLabel: commonText('discard'),
+      destructive: true,
+    }),
+  );
   useEffect(() => {
     if (sent) navigation.goBack();
   }, [sent, navigation]);

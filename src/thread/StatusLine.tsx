@@ -17,15 +17,19 @@ function stateOf({ sender, kind, deliveryState }: Message): keyof typeof GLYPHS 
   return kind === 'note' && deliveryState !== 'pending' ? undefined : deliveryState;
 }
 
+function DeliveryIcon({ state }: { state: keyof typeof GLYPHS }): ReactElement {
+  const { colors } = useTheme();
+  const Icon = GLYPHS[state];
+  return <Icon size={14} color={colors.quiet} />;
+}
+
 /** Closes a block: who wrote it if that was someone else, when, and how far it has got. */
 export function StatusLine({ message }: { message: Message }): ReactElement {
   const t = useText();
-  const { colors } = useTheme();
   const isMine = useSession(({ agentId }) => agentId === message.agentId);
   const colleague = useAgentName(isMine ? null : message.agentId);
   const author = message.sender === 'system' ? t('automatic') : colleague;
   const state = stateOf(message);
-  const Glyph = state && GLYPHS[state];
   const words = [author, clockTime(message.sentAt), state && t(`state.${state}`)];
 
   return (
@@ -33,7 +37,7 @@ export function StatusLine({ message }: { message: Message }): ReactElement {
       <Text variant="micro" color="quiet" style={styles.words}>
         {words.filter(Boolean).join(' · ')}
       </Text>
-      {Glyph && <Glyph size={14} color={colors.quiet} />}
+      {state && <DeliveryIcon state={state} />}
     </View>
   );
 }

@@ -1,16 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 import { countCharacters } from '../../domain/text';
-import { commonText, defineTexts, errorText } from '../i18n';
+import { commonText, errorText } from '../i18n';
 import { Field, type FieldProps } from './Field';
+import { text } from './i18n';
 import { toast } from './toast';
 
 const COUNTER_FROM = 0.8;
-
-const { text } = defineTexts('savingField', {
-  en: { saved: '{{label}} saved', failed: '{{label}} not saved. {{reason}}' },
-  zh: { saved: '{{label}}已保存', failed: '{{label}}未保存。{{reason}}' },
-});
 
 interface Props<Output> extends Omit<FieldProps, 'value' | 'error' | 'counter'> {
   /** The stored value, which shows unless something else has been typed. */

@@ -27,10 +27,12 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const headingLevel = variant === 'title' || variant === 'heading' ? 1 : 2;
 
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
+      aria-level={heading ? headingLevel : undefined}
       style={[
         styles.base,
         styles[variant],

@@ -29,11 +29,9 @@ export { haptics } from './haptics';
 export { toast } from './toast';
 export { useNow } from './useNow';
 export { useBottomInset, useWide } from './layout';
-export { MOTION } from './motion';
 export { choose, confirm } from './questions';
 export { themedStyles, useTheme } from './theme';
 export {
-  COLUMN_WIDTH,
   radius,
   space,
   STATUS_TONES,

@@ -1,8 +1,9 @@
+import { DocumentReference } from 'firebase-admin/firestore';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import type { Agent } from '../../domain/agent';
 import { HOUR_MS } from '../../domain/limits';
 import { paths } from '../../domain/paths';
-import type { ChatFeed } from '../../domain/webChat';
+import { FEED_PAGE_SIZE, type ChatFeed } from '../../domain/webChat';
 import type { Workspace } from '../../domain/workspace';
 import { ingest, transferConversation } from '../../functions/src';
 import { closeByServer } from '../../functions/src/conversations/closeByServer';
@@ -60,6 +61,44 @@ test('a held request ends with the reply, and fetching it makes it delivered', a
   expect(await chat.read(news.cursor, 'wait=0')).toMatchObject(nothing);
   vi.stubEnv('WIDGET_HOLD_SECONDS', '0.05');
   expect(await chat.read(news.cursor)).toMatchObject(nothing);
+});
+
+test('a reply that ends the widget’s held request is delivered once it asks again', async () => {
+  const { workspace, alice } = await newTeam();
+  const chat = await startChat(workspace);
+  await agentAccepts(alice, chat);
+  const { cursor, status } = await chat.read();
+
+  // The request is pending once its customer, conversation and typing listeners have fired.
+  const recordSnapshot = vi.fn();
+  const { onSnapshot } = DocumentReference.prototype;
+  const spy = vi.spyOn(DocumentReference.prototype, 'onSnapshot');
+  spy.mockImplementation(function (this: DocumentReference, onNext, onError) {
+    return onSnapshot.call(this, (snapshot) => recordSnapshot(onNext(snapshot)), onError);
+  });
+  const held = chat.read(cursor, `tag=${status.tag}`);
+  await expect.poll(() => recordSnapshot.mock.calls.length).toBe(3);
+  spy.mockRestore();
+
+  await reply(alice, chat, 'Still there?');
+  expect(await held).toMatchObject({ messages: [{ text: 'Still there?' }], cursor });
+  expect((await messagesOf(chat)).at(-1)?.deliveryState).toBe('sent');
+  expect((await chat.read(cursor, `tag=${status.tag}`)).cursor).toBe(cursor + 1);
+  expect((await messagesOf(chat)).at(-1)?.deliveryState).toBe('delivered');
+});
+
+test('a long history comes in pages, with nothing skipped', async () => {
+  const { workspace, alice } = await newTeam();
+  const chat = await startChat(workspace);
+  await agentAccepts(alice, chat);
+  const replies = Array.from({ length: FEED_PAGE_SIZE }, (_, index) => `Reply ${index}`);
+  await Promise.all(replies.map((text) => agentWrites(alice, chat, text)));
+  await reply(alice, chat, 'The last');
+
+  const first = await chat.read();
+  const allTexts = [...textsOf(first), ...textsOf(await chat.read(first.cursor))];
+  expect(first.messages).toHaveLength(FEED_PAGE_SIZE);
+  expect(allTexts.sort()).toEqual(['Hello', ...replies, 'The last'].sort());
 });
 
 test('private notes, transfer notes and agents’ identities never reach the visitor', async () => {

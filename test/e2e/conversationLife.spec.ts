@@ -11,7 +11,7 @@ import { listPushes } from '../support/pushes';
 import { backdate, inMinutes, rereadAgent } from '../support/stored';
 import { newAgent, newTeam, updateAgent } from '../support/workspace';
 
-const messages = (page: Page) => page.getByRole('list', { name: 'Messages' });
+const messages = (page: Page) => page.getByRole('group', { name: 'Messages' });
 
 async function pick(page: Page, control: string, option: string) {
   await page.getByRole('button', { name: new RegExp(`^${control}`) }).click();

@@ -103,7 +103,7 @@ test('two agents work one queue, up to the cap', async ({ team, phone }) => {
 
   await test.step('a swipe accepts, and the colleague who was reading it is told', async () => {
     await row(bob, 'Omar').getByText('Omar').click();
-    await expect(bob.getByRole('list', { name: 'Messages' })).toContainText('I need an invoice');
+    await expect(bob.getByRole('group', { name: 'Messages' })).toContainText('I need an invoice');
     await expect.poll(() => listedNames(alice)).toEqual(['Omar']);
     await swipeLeft(alice, 'Omar');
     await expect(bob.getByText(/moved/i).first()).toBeVisible();

@@ -24,7 +24,7 @@ test('pushes reach the phone from sign-in to sign-out', async ({ team, phone, de
   await page.addInitScript('navigator.setAppBadge = (count) => showBadge(count)');
   await signIn(page, alice);
 
-  const messages = page.getByRole('list', { name: 'Messages' });
+  const messages = page.getByRole('group', { name: 'Messages' });
   const binding = async () => (await rereadAgent(alice)).pushClientId;
   async function pushFor(name: string, text: string) {
     const { lastCustomerMessageId } = await customerWrites(workspace, name, text);

@@ -92,7 +92,7 @@ test('the saved copy stands in while there is no network or no service', async (
   const proxy = await startFaultProxy();
   const page = await phone(alice, { proxy: { server: proxy.url } });
   page.context().on('close', proxy.stop);
-  const messages = page.getByRole('list', { name: 'Messages' });
+  const messages = page.getByRole('group', { name: 'Messages' });
 
   await test.step('without a network, actions wait and the lists stay', async () => {
     await openTab(page, 'Waiting');

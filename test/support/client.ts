@@ -11,8 +11,6 @@ import type { Callable } from '../../domain/callables';
 import { auth as accounts } from '../../functions/src/shared/firebase';
 import { PASSWORD } from './workspace';
 
-export type Client = Awaited<ReturnType<typeof signInClient>>;
-
 /** The client SDK, signed in as an agent and so subject to the rules. */
 export async function signInClient(agent: Agent, firestorePort = local.port('firestore')) {
   const { workspaceId, id: agentId, role } = agent;

@@ -6,8 +6,12 @@ import {
   type Page,
 } from '@playwright/test';
 import type { Agent } from '../../domain/agent';
+import type { Conversation } from '../../domain/conversation';
 import { DESKTOP, PHONE } from './chromium';
+import { agentAccepts, customerWrites } from './customer';
+import { startFaultProxy, type FaultProxy } from './faultProxy';
 import { abortNonLocalRequests, newDevice, signIn } from './pages';
+import { openThread, type ThreadPage } from './ThreadPage';
 import { newTeam, type Team } from './workspace';
 
 /** Opens a new device signed in as the agent, or with no agent, on a blank page. */
@@ -20,6 +24,11 @@ interface Fixtures {
   device: OpenDevice;
   phone: OpenDevice;
   desktop: OpenDevice;
+  /** Alice's active conversation with the web customer Lin, who has sent one message. */
+  conversation: Conversation;
+  /** `conversation`, open on Alice's desktop. */
+  thread: ThreadPage;
+  faultProxy: FaultProxy;
 }
 
 export const test = base.extend<Fixtures>({
@@ -52,6 +61,28 @@ export const test = base.extend<Fixtures>({
 
   desktop: ({ device }, provide) =>
     provide((agent, options) => device(agent, { ...DESKTOP, ...options })),
+
+  conversation: async ({ team }, provide) => {
+    const waiting = await customerWrites(team.workspace, 'Lin', 'My kettle leaks');
+    await provide(await agentAccepts(team.alice, waiting));
+  },
+
+  thread: async ({ team, conversation, desktop }, provide) =>
+    provide(await openThread(await desktop(team.alice), conversation.customerName)),
+
+  faultProxy: async ({}, provide) => {
+    const proxy = await startFaultProxy();
+    await provide(proxy);
+    await proxy.stop();
+  },
+});
+
+/** Opens `thread` on a phone whose traffic passes through `faultProxy`. */
+export const testWithFaults = test.extend({
+  thread: async ({ team, conversation, faultProxy, phone }, provide) => {
+    const page = await phone(team.alice, { proxy: { server: faultProxy.url } });
+    await provide(await openThread(page, conversation.customerName));
+  },
 });
 
 export { expect };

@@ -12,8 +12,6 @@ export function connectWidget(workspace: Workspace, changes: Partial<ChannelSett
   return storeChannel(workspace.id, { channel: 'web', enabled: true, settings });
 }
 
-export type WebVisitor = Awaited<ReturnType<typeof newVisitor>>;
-
 /** A visitor who uses the web API with no browser. `ingestUrl` is the ingest function's address. */
 export async function newVisitor(
   workspace: Pick<Workspace, 'code'>,

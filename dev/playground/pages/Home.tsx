@@ -2,6 +2,8 @@ import type { VNode } from 'preact';
 import type { PlaygroundFacts } from '../facts';
 import { Logins } from './Logins';
 
+const PHONE_WINDOW = 'width=400,height=820';
+
 const STEPS = [
   {
     title: 'Ask a question in the shop',
@@ -10,12 +12,12 @@ const STEPS = [
   {
     title: 'Answer it as an agent',
     detail:
-      'Sign in to the app, find yourself under Waiting and accept. Type / for a canned phrase, or send a photo. The shop shows that you are typing.',
+      'Sign in on the agent’s phone, find yourself under Waiting and accept. Type / for a canned phrase, or send a photo. The shop shows that you are typing.',
   },
   {
     title: 'Write from WeChat, QQ and the shop’s own app',
     detail:
-      'The phones reach the same inbox. On WeChat and QQ the composer counts the replies that the platform still allows.',
+      'The customers’ phones reach the same inbox. On WeChat and QQ the composer counts the replies that the platform still allows.',
   },
   {
     title: 'Try to lose a message',
@@ -38,7 +40,11 @@ export function Home(facts: PlaygroundFacts): VNode {
   return (
     <main class="home">
       <section class="pitch">
-        <h1>Be the customer, then be the agent.</h1>
+        <h1>
+          Be the customer,
+          <br />
+          then be the agent.
+        </h1>
         <p class="quiet">
           A tea shop answers its web, WeChat, QQ and in-app customers from one Magpie inbox. All of
           it runs on this computer.
@@ -47,11 +53,11 @@ export function Home(facts: PlaygroundFacts): VNode {
           <a class="action primary" href={`/shop${location.search}`} target="magpie-shop">
             Open the demo shop
           </a>
-          <a class="action" href={facts.appUrl} target="magpie-app">
-            Open the agent app
-          </a>
+          <button class="action" onClick={() => open(facts.appUrl, 'magpie-phone', PHONE_WINDOW)}>
+            Open the agent’s phone
+          </button>
           <a class="action" href={`/phones${location.search}`} target="magpie-phones">
-            Open the phones
+            Open the customers’ phones
           </a>
         </div>
       </section>

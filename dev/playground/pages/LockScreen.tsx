@@ -41,7 +41,8 @@ export function LockScreen({ workspaceId }: { workspaceId: string }): VNode {
         <div role="log">
           {pushes.length === 0 && (
             <p class="aside">
-              None yet. Accept a conversation in the agent app, then write again as its customer.
+              None yet. Accept a conversation on the agent’s phone, then write again as its
+              customer.
             </p>
           )}
           {pushes
@@ -52,7 +53,7 @@ export function LockScreen({ workspaceId }: { workspaceId: string }): VNode {
             ))}
         </div>
       </div>
-      <p class="behaviour">A push names no customer and holds no text.</p>
+      <p class="behaviour">No push holds a name or any text.</p>
     </section>
   );
 }

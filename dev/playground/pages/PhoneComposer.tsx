@@ -1,5 +1,5 @@
 import type { VNode } from 'preact';
-import { useRef } from 'preact/hooks';
+import { useRef, useState } from 'preact/hooks';
 
 export type Content = { text: string } | { imageBase64: string };
 
@@ -9,16 +9,15 @@ export function PhoneComposer({
 }: {
   onSend: (content: Content) => Promise<boolean>;
 }): VNode {
-  const field = useRef<HTMLInputElement>(null);
+  const [draft, setDraft] = useState('');
   const picker = useRef<HTMLInputElement>(null);
 
   async function sendText(event: Event): Promise<void> {
     event.preventDefault();
-    const input = field.current;
-    const text = input?.value.trim();
-    if (!input || !text) return;
-    input.value = '';
-    if (!(await onSend({ text }))) input.value ||= text;
+    const text = draft.trim();
+    if (!text) return;
+    setDraft('');
+    if (!(await onSend({ text }))) setDraft((currentDraft) => currentDraft || text);
   }
 
   function sendPhoto(input: HTMLInputElement): void {
@@ -42,7 +41,13 @@ export function PhoneComposer({
         hidden
         onChange={(event) => sendPhoto(event.currentTarget)}
       />
-      <input ref={field} aria-label="Message" placeholder="Message" autocomplete="off" />
+      <input
+        value={draft}
+        onInput={(event) => setDraft(event.currentTarget.value)}
+        aria-label="Message"
+        placeholder="Message"
+        autocomplete="off"
+      />
       <button type="submit">Send</button>
     </form>
   );

@@ -19,7 +19,7 @@ function PlaygroundPage(facts: PlaygroundFacts): VNode {
             Phones
           </a>
           <a href={facts.appUrl} target="magpie-app">
-            Agent app
+            Desktop app
           </a>
         </nav>
       </header>

@@ -24,7 +24,11 @@ export async function countNewVisitor(
     const { data, ref, unchanged } = stored;
     if (data.expiresAt <= now) return ref.update(first, unchanged);
     if (data.count >= LIMITS.newVisitorsPerMinute) {
-      throw new HttpRefusal(429, 'rate_limited', 'Too many new visitors. Try again in a minute');
+      throw new HttpRefusal(
+        429,
+        'too_many_visitors',
+        'Too many new visitors. Try again in a minute',
+      );
     }
     return ref.update({ count: data.count + 1 }, unchanged);
   });

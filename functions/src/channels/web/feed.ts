@@ -3,15 +3,13 @@ import * as v from 'valibot';
 import type { Customer } from '../../../../domain/customer';
 import { Message } from '../../../../domain/message';
 import { paths } from '../../../../domain/paths';
-import type { ChatFeed, ChatMessage } from '../../../../domain/webChat';
+import { FEED_PAGE_SIZE, type ChatFeed, type ChatMessage } from '../../../../domain/webChat';
 import { db } from '../../shared/firebase';
 import { queryRecords, type Stored } from '../../shared/records';
 import { settings } from '../../shared/settings';
 import type { Visitor } from './admission';
 import { statusOf, statusTag } from './status';
 import { watchVisitor, type VisitorView } from './watchVisitor';
-
-const PAGE_SIZE = 100;
 
 export const FeedQuery = v.object({
   after: v.optional(v.pipe(v.string(), v.regex(/^\d{1,15}$/, 'must be a cursor'), v.toNumber())),
@@ -28,7 +26,7 @@ async function messagesAfter(customer: Customer, after: number): Promise<Stored<
   const page = (messages: Query): Promise<Stored<Message>[]> =>
     queryRecords(
       Message,
-      messages.orderBy('seq').startAfter(after).endAt(lastSeq).limit(PAGE_SIZE),
+      messages.orderBy('seq').startAfter(after).endAt(lastSeq).limit(FEED_PAGE_SIZE),
     );
   const latest = await page(db.collection(paths.messages(workspaceId, latestConversationId)));
   if (latest.at(-1)?.data.seq === after + latest.length) return latest;

@@ -35,7 +35,6 @@ export const InboxRow = memo(function InboxRow({ conversation }: Props): ReactEl
       pending={pending && !waiting}
       accessibilityActions={[{ name: 'act', label }]}
       onAccessibilityAction={() => act(conversation)}
-      onPressIn={() => (dragged.current = null)}
       onPress={() => dragged.current ?? openConversation(conversation.id)}
       action={
         waiting && (
@@ -60,6 +59,7 @@ export const InboxRow = memo(function InboxRow({ conversation }: Props): ReactEl
       color={waiting ? 'accent' : 'good'}
       enabled={online && !pending}
       onDragStart={() => (dragged.current = conversation)}
+      onReset={() => (dragged.current = null)}
       onAct={() => dragged.current === conversation && act(conversation)}
     >
       {row}

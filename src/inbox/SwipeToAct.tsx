@@ -12,6 +12,8 @@ interface Props {
   color: 'accent' | 'good';
   enabled: boolean;
   onDragStart: () => void;
+  /** Called when the row has returned to its resting position. */
+  onReset: () => void;
   onAct: () => void;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function SwipeToAct({
   color,
   enabled,
   onDragStart,
+  onReset,
   onAct,
   children,
 }: Props): ReactElement {
@@ -36,6 +39,7 @@ export function SwipeToAct({
       overshootRight={false}
       rightThreshold={ACTION_WIDTH * 0.9}
       onSwipeableOpenStartDrag={onDragStart}
+      onSwipeableClose={onReset}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         haptics.tap();

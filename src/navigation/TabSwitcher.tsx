@@ -21,8 +21,9 @@ export function TabSwitcher({ state, navigation, guarded }: Props): ReactElement
   useLayoutEffect(() => useDetails.setState({ tab: current }), [current]);
 
   useEffect(() => {
-    if (detailOpen) return;
-    afterClosing.current?.();
+    if (detailOpen || !afterClosing.current) return;
+    // The router merges navigations made in one task into one history entry.
+    setTimeout(afterClosing.current, 0);
     afterClosing.current = undefined;
   }, [detailOpen]);
 

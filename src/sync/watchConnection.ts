@@ -28,13 +28,14 @@ export function watchDevice(): void {
   });
 }
 
-export function watchConnection({ workspaceId, agentId }: Session): Stop {
+export function watchConnection({ workspaceId }: Session): Stop {
   const { db } = firebase();
-  const presence = doc(db, paths.presence(workspaceId, agentId));
+  // Readable but never written or listened to, so every read of it reaches the server.
+  const probeRef = doc(db, paths.customer(workspaceId, 'connection-probe'));
 
   const watch = watchService({
     probe: () =>
-      getDocFromServer(presence).catch((error: FirestoreError) => {
+      getDocFromServer(probeRef).catch((error: FirestoreError) => {
         if (error.code !== 'permission-denied') throw error;
       }),
     restart: () => disableNetwork(db).then(() => enableNetwork(db)),

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import * as logger from 'firebase-functions/logger';
 import { Agent, canReceive } from '../../../domain/agent';
 import { Conversation } from '../../../domain/conversation';
@@ -8,7 +9,14 @@ import { untilUncontested } from '../shared/contention';
 import { findRecord } from '../shared/records';
 import { drainQueue } from './drainQueue';
 
-async function giveBack(workspace: Workspace, id: string, agentId: string): Promise<boolean> {
+// Contention must not delay the acknowledgement beyond WeChat's 5-second timeout.
+const ASSIGNMENT_TIMEOUT_MS = 3000;
+
+async function assignToLastAgent(
+  workspace: Workspace,
+  id: string,
+  agentId: string,
+): Promise<boolean> {
   const [conversation, to] = await Promise.all([
     findRecord(Conversation, paths.conversation(workspace.id, id)),
     findRecord(Agent, paths.agent(workspace.id, agentId)),
@@ -19,19 +27,26 @@ async function giveBack(workspace: Workspace, id: string, agentId: string): Prom
   return true;
 }
 
-/** Never fails: the message is stored by now, and the sweep assigns whatever is still waiting. */
+async function assignConversation(
+  workspace: Workspace,
+  { id, createdAt }: Conversation,
+  lastAgentId: string | null,
+): Promise<void> {
+  const isAssigned =
+    lastAgentId !== null &&
+    (await untilUncontested(() => assignToLastAgent(workspace, id, lastAgentId)));
+  if (!isAssigned) await drainQueue(workspace, createdAt);
+}
+
+/** Never rejects: the message is already stored, and the sweep assigns what is still waiting. */
 export async function routeArrival(
   workspace: Workspace,
   conversation: Conversation,
   lastAgentId: string | null,
 ): Promise<void> {
   if (conversation.state !== 'waiting') return;
-  try {
-    const placed =
-      lastAgentId !== null &&
-      (await untilUncontested(() => giveBack(workspace, conversation.id, lastAgentId)));
-    if (!placed) await drainQueue(workspace, conversation.createdAt);
-  } catch (error) {
-    logger.error('Assignment failed', error);
-  }
+  const assignment = assignConversation(workspace, conversation, lastAgentId).catch((error) =>
+    logger.error(`Assignment failed for conversation ${conversation.id}`, error),
+  );
+  await Promise.race([assignment, sleep(ASSIGNMENT_TIMEOUT_MS, undefined, { ref: false })]);
 }

@@ -41,11 +41,12 @@ export async function indexMessage(workspaceId: string, message: Message): Promi
   const { id: messageId, conversationId, sender, agentId, kind, sentAt, text } = message;
   if (!text || (sender === 'system' && kind === 'text')) return;
   const indexed = { messageId, conversationId, sender, agentId, kind, sentAt, text };
-  const source = db.doc(paths.message(workspaceId, conversationId, messageId));
-  // A trigger can run after its customer was erased, and must then leave nothing behind.
-  await db.runTransaction(async (transaction) => {
-    if ((await transaction.get(source)).exists) writeToIndex(transaction, workspaceId, indexed);
-  });
+  const batch = db.batch();
+  writeToIndex(batch, workspaceId, indexed);
+  await batch.commit();
+  // An erasure deletes messages before index entries, so checking after the write needs no lock.
+  const source = await db.doc(paths.message(workspaceId, conversationId, messageId)).get();
+  if (!source.exists) await indexRef(workspaceId, indexed).delete();
 }
 
 /** The newest messages that hold the tokens, whoever may read them. */

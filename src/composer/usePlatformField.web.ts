@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { usePaneVisible } from '../navigation';
 import type { FieldKeys, PlatformProps } from './platformField';
 
 /** Safari ends a composition before it reports the Enter that did so, with this code. */
@@ -12,6 +13,11 @@ function fitToText(area: HTMLElement, text: string): void {
 /** Makes the text area grow, and where there is a keyboard, has Enter send. */
 export function usePlatformField({ input, text, onKey, onSend }: FieldKeys): PlatformProps {
   const hasKeyboard = !matchMedia('(pointer: coarse)').matches;
+  const isVisible = usePaneVisible();
+
+  useLayoutEffect(() => {
+    if (hasKeyboard && isVisible) input.current?.focus();
+  }, [hasKeyboard, input, isVisible]);
 
   useLayoutEffect(() => {
     if (input.current instanceof HTMLElement) fitToText(input.current, text);
@@ -19,7 +25,6 @@ export function usePlatformField({ input, text, onKey, onSend }: FieldKeys): Pla
 
   return {
     numberOfLines: 1,
-    autoFocus: hasKeyboard,
     onKeyPress(event) {
       const press = event.nativeEvent;
       if (!(press instanceof KeyboardEvent)) return;

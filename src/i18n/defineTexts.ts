@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { i18n, LANGUAGES } from './language';
+import { i18n, LANGUAGES, useLanguage } from './language';
 
 interface Texts {
   [key: string]: string | Texts;
@@ -19,9 +18,10 @@ export function defineTexts<T extends Texts>(
   texts: { en: T; zh: NoInfer<SameKeys<T>> },
 ): { useText: () => Translate<T>; text: Translate<T> } {
   for (const language of LANGUAGES) i18n.addResourceBundle(language, namespace, texts[language]);
+  const translators = { en: i18n.getFixedT('en', namespace), zh: i18n.getFixedT('zh', namespace) };
 
   return {
-    useText: () => useTranslation(namespace, { i18n }).t as Translate<T>,
+    useText: () => translators[useLanguage()] as Translate<T>,
     text: i18n.getFixedT(null, namespace) as Translate<T>,
   };
 }

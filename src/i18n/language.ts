@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 export const LANGUAGES = ['en', 'zh'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -23,10 +23,13 @@ export function currentLanguage(): Language {
   return i18n.language as Language;
 }
 
-/** Redraws the caller when the language changes. */
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 export function useLanguage(): Language {
-  useTranslation('common', { i18n });
-  return currentLanguage();
+  return useSyncExternalStore(subscribeToLanguage, currentLanguage);
 }
 
 /** The first of the device's languages that Magpie speaks. */

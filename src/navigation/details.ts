@@ -44,11 +44,12 @@ export function openDetail(href: Href): void {
 
 /** One thread replaces another, so that Back always leads to where the agent came from. */
 export function openConversation(id: string, { message }: { message?: string } = {}): void {
-  const href = { pathname: `/${CONVERSATION_ROUTE}`, params: message ? { id, message } : { id } };
-  const open = useDetails.getState().details.at(-1);
-
-  if (open?.name === CONVERSATION_ROUTE && open.id !== id) router.replace(href);
-  else router.navigate(href);
+  if (useDetails.getState().details.at(-1)?.name === CONVERSATION_ROUTE) {
+    router.setParams({ id, message });
+  } else {
+    const params = message ? { id, message } : { id };
+    router.navigate({ pathname: `/${CONVERSATION_ROUTE}`, params });
+  }
 }
 
 export function showCustomer(id: string): void {

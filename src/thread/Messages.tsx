@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -80,6 +81,12 @@ export function Messages({
       void list.current?.scrollToIndex({ index: soughtIndex, viewOffset: -120 });
   }
 
+  const targetMessageId = sought?.messageId;
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => <MessageRow row={item} sought={item.key === targetMessageId} />,
+    [targetMessageId],
+  );
+
   const reach = (direction: Direction) => () => paging[direction] ?? loadMore(direction);
   const edge = (direction: Direction, hasMore: boolean): ReactElement => (
     <PageEdge
@@ -101,9 +108,7 @@ export function Messages({
             data={rows}
             keyExtractor={keyOf}
             getItemType={typeOf}
-            renderItem={({ item }) => (
-              <MessageRow row={item} sought={item.key === sought?.messageId} />
-            )}
+            renderItem={renderRow}
             initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
             maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
             ListHeaderComponent={edge('older', timeline.hasOlder)}

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Conversation } from '../../domain/conversation';
 import type { Message } from '../../domain/message';
-import { useViewParams } from '../navigation';
+import { openConversation } from '../navigation';
 import { reconnect, Unreachable, useConnection } from '../sync';
 import { OfflineStrip } from '../sync/OfflineStrip';
 import { ConversationTags } from '../tags';
@@ -17,15 +17,20 @@ import { useSoughtMessage } from './useSoughtMessage';
 
 const NO_MESSAGES: Message[] = [];
 
-export function OpenThread({ conversation }: { conversation: Conversation }): ReactElement {
+interface Props {
+  conversation: Conversation;
+  /** The message to scroll to, from a link or a search hit. */
+  targetMessageId?: string;
+}
+
+export function OpenThread({ conversation, targetMessageId }: Props): ReactElement {
   const { id, lastCustomerMessageId } = conversation;
-  const [params, setParams] = useViewParams<{ message: string }>();
   const online = useConnection((connection) => connection.online);
   const list = useRef<MessagesHandle>(null);
 
   useEffect(() => holdThread(id), [id]);
   const recent = useRecent(id);
-  const sought = useSoughtMessage(id, params.message);
+  const sought = useSoughtMessage(id, targetMessageId);
   const [lastSeenId, setLastSeenId] = useState<string>();
   useMarkRead(conversation, lastSeenId === lastCustomerMessageId);
   useAnnouncements(conversation, recent);
@@ -44,7 +49,7 @@ export function OpenThread({ conversation }: { conversation: Conversation }): Re
             landed={recent.thread.landed}
             sought={sought}
             onSeen={setLastSeenId}
-            onLeaveSought={() => setParams({ message: undefined })}
+            onLeaveSought={() => openConversation(id)}
           />
         ) : !recent.thread && (recent.error || !online) ? (
           <ErrorState error={recent.error ?? new Unreachable()} onRetry={() => reconnect()} />

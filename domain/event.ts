@@ -2,6 +2,20 @@ import * as v from 'valibot';
 import { Channel, Count, Id, Instant, orNull } from './fields';
 import { ChangeType } from './message';
 
+export const AUDIT_EVENT_TYPES = [
+  'agentAdded',
+  'agentRenamed',
+  'agentPromoted',
+  'agentDemoted',
+  'agentDeactivated',
+  'agentRestored',
+  'agentSetOffline',
+  'customerBlocked',
+  'customerUnblocked',
+  'customerExported',
+  'customerErased',
+] as const;
+
 /** An entry in the append-only log behind reports and audits. It never holds message text. */
 export const WorkspaceEvent = v.object({
   id: Id,
@@ -14,17 +28,7 @@ export const WorkspaceEvent = v.object({
     'rated',
     'tagged',
     'untagged',
-    'agentAdded',
-    'agentRenamed',
-    'agentPromoted',
-    'agentDemoted',
-    'agentDeactivated',
-    'agentRestored',
-    'agentSetOffline',
-    'customerBlocked',
-    'customerUnblocked',
-    'customerExported',
-    'customerErased',
+    ...AUDIT_EVENT_TYPES,
   ]),
   at: Instant,
   /** Who did it; null for the server and for customers. */

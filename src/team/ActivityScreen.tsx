@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
-import { WorkspaceEvent } from '../../domain/event';
+import { AUDIT_EVENT_TYPES, WorkspaceEvent } from '../../domain/event';
 import { paths } from '../../domain/paths';
 import { dateTime } from '../i18n';
 import { useAgentName, useLiveQuery, useSession } from '../sync';
@@ -12,21 +12,7 @@ import { useText } from './i18n';
 
 const PAGE_SIZE = 50;
 
-const AUDITED = [
-  'agentAdded',
-  'agentRenamed',
-  'agentPromoted',
-  'agentDemoted',
-  'agentDeactivated',
-  'agentRestored',
-  'agentSetOffline',
-  'customerBlocked',
-  'customerUnblocked',
-  'customerExported',
-  'customerErased',
-] as const satisfies WorkspaceEvent['type'][];
-
-const AuditEvent = v.object({ ...WorkspaceEvent.entries, type: v.picklist(AUDITED) });
+const AuditEvent = v.object({ ...WorkspaceEvent.entries, type: v.picklist(AUDIT_EVENT_TYPES) });
 type AuditEvent = v.InferOutput<typeof AuditEvent>;
 
 function ActivityRow({ event }: { event: AuditEvent }): ReactElement {
@@ -51,7 +37,7 @@ function Activity(): ReactElement {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const live = useLiveQuery(AuditEvent, {
     path: paths.events(workspaceId),
-    where: [['type', 'in', AUDITED]],
+    where: [['type', 'in', AUDIT_EVENT_TYPES]],
     orderBy: [['at', 'desc']],
     limit,
   });

@@ -40,14 +40,25 @@ const ROUTES: [file: string, url: string, expectedText: string | RegExp][] = [
   ['team/invite', '/team/invite', 'Send invitation'],
 ];
 
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(50));
+
+/** The test renderer computes no layout, and some screens wait for their width. */
+function emitLayoutEvents() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 844 } };
+  for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
+    fireEvent(view, 'layout', { nativeEvent });
+  }
+}
+
 async function renderUrl(initialUrl: string) {
   renderRouter('./app', { initialUrl });
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await flushUpdates();
+  emitLayoutEvents();
 }
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await flushUpdates();
 }
 
 beforeAll(async () => {

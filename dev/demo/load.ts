@@ -45,9 +45,10 @@ export async function loadDemo(allowedOrigins: string[]): Promise<void> {
 
   const invited = others.map((login) => addAgent(workspace.id, v.parse(Invitation, login)));
   const team = [created.supervisor, ...(await Promise.all(invited))];
-  for (const [place, { id, authSubject }] of team.entries()) {
-    await auth.updateUser(authSubject, { password: demo.logins[place]?.password });
+  for (const [index, { id, authSubject }] of team.entries()) {
+    await auth.updateUser(authSubject, { password: demo.logins[index]?.password });
     await db.doc(paths.agent(workspace.id, id)).update({ status: 'online' });
+    await db.doc(paths.presence(workspace.id, id)).set({ seenAt: new Date() });
   }
 
   await fillLibrary(workspace.id, team);

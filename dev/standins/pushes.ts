@@ -34,6 +34,7 @@ export function wechatPush(account: Credentials['wechat'], xml: string, at = Dat
     signature: cipher.getSignature(timestamp, nonce, ''),
     timestamp,
     nonce,
+    openid: /<FromUserName><!\[CDATA\[(.*?)]]>/.exec(xml)?.[1] ?? '',
     encrypt_type: 'aes',
     msg_signature: cipher.getSignature(timestamp, nonce, encrypted),
   });

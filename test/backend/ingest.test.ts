@@ -1,3 +1,4 @@
+import { Query } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { paths } from '../../domain/paths';
@@ -102,6 +103,15 @@ test('an assignment that fails does not fail the message', async () => {
   const { workspace, alice } = await newTeam();
   await updateAgent(alice, { status: 'online', role: 'a damaged record' });
   expect(await customerWrites(workspace, 'Lin', 'Hello')).toMatchObject({ state: 'waiting' });
+});
+
+test('an assignment that stalls does not block the acknowledgement', async (context) => {
+  const { workspace } = await newTeam();
+  const querySpy = vi.spyOn(Query.prototype, 'get').mockReturnValue(new Promise(() => {}));
+  context.onTestFinished(() => querySpy.mockRestore());
+
+  expect(await customerWrites(workspace, 'Lin', 'Hello')).toMatchObject({ state: 'waiting' });
+  expect(querySpy).toHaveBeenCalled();
 });
 
 test('the away message goes once in each closed period, and answers nothing', async (context) => {

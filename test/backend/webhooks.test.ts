@@ -142,3 +142,18 @@ test('QQ’s handshake signs a token, and nothing that could pass as an event', 
     (await push(qqPush({ ...credentials.qq, appSecret: 'wrong' }, challenge('Token1')))).status,
   ).toBe(401);
 });
+
+test('the unsigned openid parameter cannot move a message to another customer', async () => {
+  const { workspace, credentials, push } = await connectedTeam(server.url);
+  function createPush(FromUserName: string, Content: string) {
+    const xml = wechatXml({ FromUserName, Content, MsgType: 'text', MsgId: '1' });
+    return wechatPush(credentials.wechat, xml);
+  }
+  await push(createPush('lin', 'From Lin'));
+  const original = createPush('tom', 'From Tom');
+
+  await push({ ...original, path: original.path.replace('openid=tom', 'openid=lin') });
+
+  const subjects = (await conversationsOf(workspace)).map(({ subject }) => subject);
+  expect(subjects.sort()).toEqual(['From Lin', 'From Tom']);
+});

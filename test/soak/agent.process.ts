@@ -6,9 +6,10 @@ import { seededDice } from '../../dev/dice';
 import { shiftClock } from '../../dev/shiftClock';
 import * as callables from '../../domain/callables';
 import { Conversation } from '../../domain/conversation';
+import { fromWork } from '../../scripts/paths';
 import { inboxQueries } from '../../src/inbox/queries';
 import { createOutbox, type Outbox } from '../../src/outbox/engine';
-import { isPending, type OutboxItem } from '../../src/outbox/item';
+import { isPending } from '../../src/outbox/item';
 import { call } from '../../src/sync/call';
 import { listenToQuery } from '../../src/sync/listen';
 import { createSender } from '../../src/sync/messageSender';
@@ -17,6 +18,7 @@ import { useSessionStore } from '../../src/sync/session';
 import { markRead } from '../../src/sync/writes';
 import { signInClient } from '../support/client';
 import type { AgentOptions, AgentReport } from './agents';
+import { createFileStorage } from './fileStorage';
 
 // Runs one agent on the app's own listeners, callables and outbox, with its own clock.
 const options: AgentOptions = JSON.parse(process.argv[2]);
@@ -33,6 +35,10 @@ let stopRequested = false;
 let isActionPending = false;
 process.on('message', () => (stopRequested = true));
 process.on('disconnect', () => process.exit());
+// Under load the emulator can send a malformed gRPC message, which the SDK does not survive.
+process.on('uncaughtExceptionMonitor', ({ message }) => {
+  if (message.includes('INTERNAL ASSERTION FAILED')) process.kill(process.pid, 'SIGKILL');
+});
 
 /** Runs one action at a time. Errors are expected, and the audit checks the resulting state. */
 function startAction(action: () => Promise<unknown>) {
@@ -41,14 +47,9 @@ function startAction(action: () => Promise<unknown>) {
   void Promise.allSettled([action()]).then(() => (isActionPending = false));
 }
 
-function createMemoryOutbox(): Outbox {
-  const items = new Map<string, OutboxItem>();
+function createAgentOutbox(): Outbox {
   return createOutbox({
-    storage: {
-      readAll: async () => new Map(items),
-      save: async (clientId, item) => void items.set(clientId, item),
-      remove: async (clientId) => void items.delete(clientId),
-    },
+    storage: createFileStorage(fromWork('soak-outboxes', agent.id)),
     send: createSender({ ...ids, db: firebase().db, uploadPhoto: async () => 'denied' }),
     hasNetwork: () => true,
     schedule(delayMs, task) {
@@ -97,7 +98,7 @@ async function runAgent() {
   // Skips the SDK's backoff, as the app does on network and foreground events.
   const reconnect = () => disableNetwork(client.db).then(() => enableNetwork(client.db));
   setInterval(reconnect, RECONNECT_INTERVAL_MS);
-  const outbox = createMemoryOutbox();
+  const outbox = createAgentOutbox();
   await outbox.resume();
   sendReport({ type: 'ready' });
 

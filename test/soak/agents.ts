@@ -1,4 +1,4 @@
-import { fork } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { openSync } from 'node:fs';
 import { LOOPBACK } from '../../dev/addresses';
@@ -44,14 +44,20 @@ export async function startAgent(options: Omit<AgentOptions, 'firestorePort'>, l
 
   const logPath = logFile(`soak-${options.agent.displayName}`);
   const logDescriptor = openSync(logPath, 'w');
-  const child = fork(fromRoot('test/soak/agent.process.ts'), [JSON.stringify(childOptions)], {
-    stdio: ['ignore', logDescriptor, logDescriptor, 'ipc'],
-  });
   const reports = new EventEmitter().on('replied', ({ reply }) => ledger.replies.push(reply));
-  child.on('message', (report: AgentReport) => reports.emit(report.type, report));
-  child.on('exit', (exitCode) => {
-    if (exitCode) reports.emit('error', new Error(`Agent exited with ${exitCode}. See ${logPath}`));
-  });
+  let child: ChildProcess;
+
+  function spawnProcess() {
+    child = fork(fromRoot('test/soak/agent.process.ts'), [JSON.stringify(childOptions)], {
+      stdio: ['ignore', logDescriptor, logDescriptor, 'ipc'],
+    });
+    child.on('message', (report: AgentReport) => reports.emit(report.type, report));
+    child.on('exit', (exitCode, signal) => {
+      if (signal === 'SIGKILL') spawnProcess();
+      if (exitCode) throw new Error(`Agent exited with code ${exitCode}. See ${logPath}`);
+    });
+  }
+  spawnProcess();
   await once(reports, 'ready');
 
   return {
@@ -60,9 +66,15 @@ export async function startAgent(options: Omit<AgentOptions, 'firestorePort'>, l
       if (!connected) for (const proxy of proxies) proxy.resetConnections();
     },
 
+    /** The process restarts with the outbox that it had saved. */
+    killProcess: () => child.kill('SIGKILL'),
+
     /** Waits until the outbox has no pending item, and records those that it shows as failed. */
     async stopAgent() {
-      child.send('stop');
+      // A send fails if the process is restarting, so the next 'ready' report repeats it.
+      const requestStop = () => child.send('stop', () => undefined);
+      reports.on('ready', requestStop);
+      requestStop();
       const [{ failedTexts }] = await once(reports, 'stopped');
       ledger.failedOutboxTexts.push(...failedTexts);
       child.disconnect();

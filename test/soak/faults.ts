@@ -5,7 +5,7 @@ import type { SoakCustomer } from './customers';
 import type { FunctionsCluster } from './functionsCluster';
 
 /** How many inbound messages pass between two faults of each type. */
-const FAULT_INTERVALS = { platformFault: 5, networkCut: 40, functionsCrash: 70 };
+const FAULT_INTERVALS = { platformFault: 5, networkCut: 40, functionsCrash: 70, appCrash: 90 };
 const MAX_STALL_MS = 12_000;
 const MAX_NETWORK_CUT_MS = 4000;
 
@@ -17,7 +17,7 @@ interface FaultTargets {
 
 export function createFaultInjector({ cluster, agents, customers }: FaultTargets, random: Dice) {
   const standIns = customers.flatMap(({ standIn }) => standIn ?? []);
-  const faultCounts = { platformFaults: 0, networkCuts: 0, functionsCrashes: 0 };
+  const faultCounts = { platformFaults: 0, networkCuts: 0, functionsCrashes: 0, appCrashes: 0 };
   const recoveries: Promise<unknown>[] = [];
   const recoverEarly = new AbortController();
 
@@ -46,12 +46,18 @@ export function createFaultInjector({ cluster, agents, customers }: FaultTargets
     faultCounts.functionsCrashes += 1;
   }
 
+  function crashApp() {
+    random.pick(agents).killProcess();
+    faultCounts.appCrashes += 1;
+  }
+
   return {
     faultCounts,
 
     async injectDueFaults(inboundCount: number) {
       if (inboundCount % FAULT_INTERVALS.platformFault === 0) await injectPlatformFault();
       if (inboundCount % FAULT_INTERVALS.networkCut === 0) cutNetwork();
+      if (inboundCount % FAULT_INTERVALS.appCrash === 0) crashApp();
       if (inboundCount % FAULT_INTERVALS.functionsCrash === 0) await crashFunctions();
     },
 

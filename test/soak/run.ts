@@ -12,7 +12,11 @@ const MAX_PRINTED_VIOLATIONS = 10;
 
 /** Runs one soak on fresh emulators, prints its result, and returns the number of violations. */
 async function countViolations(title: string, options: SoakOptions) {
-  const stopBackend = await startBackend({ name: 'soak', only: ['auth', 'firestore'] });
+  const stopBackend = await startBackend({
+    name: 'soak',
+    only: ['auth', 'firestore'],
+    underLoad: true,
+  });
   const { summary, violations } = await runSoak(options).finally(stopBackend);
   console.log(`${title}, seed ${options.seed}: ${violations.length} violations`);
   console.log(`  ${JSON.stringify(summary)}`);

@@ -3,19 +3,22 @@ import * as v from 'valibot';
 import type { Dice } from '../../dev/dice';
 import { Agent } from '../../domain/agent';
 import { paths } from '../../domain/paths';
-import { messagesOf } from '../../functions/src/delivery/leftovers';
 import { db } from '../../functions/src/shared/firebase';
+import { inMinutes } from '../support/stored';
 
 const MAX_DELAY_MS = 400;
 const DUPLICATE_PROBABILITY = 0.3;
 const MAX_MESSAGE_ATTEMPTS = 5;
 const RETRY_DELAY_MS = 500;
 const SWEEP_INTERVAL_MS = 10_000;
+const POLL_INTERVAL_MS = 300;
+const POLL_WINDOW_MINUTES = 0.25;
 
 /** Fires a workspace's triggers as production may: late, out of order and more than once. */
 export function startTriggerDispatcher(workspaceId: string, functionsUrl: string, random: Dice) {
   const pendingTriggers = new Set<Promise<void>>();
   const previousAgentData = new Map<string, object>();
+  let isStopped = false;
 
   async function postTrigger(name: string, body: object) {
     const response = await fetch(`${functionsUrl}/triggers/${name}`, {
@@ -50,12 +53,22 @@ export function startTriggerDispatcher(workspaceId: string, functionsUrl: string
   const runSweep = (scheduleTime = new Date()) => runTrigger('sweep', { scheduleTime }, 1);
   const sweepTimer = setInterval(runSweep, SWEEP_INTERVAL_MS);
 
-  const unsubscribeMessages = messagesOf(workspaceId).onSnapshot((snapshot) => {
-    for (const { type, doc } of snapshot.docChanges()) {
-      if (type !== 'added') continue;
-      scheduleTrigger('message', { path: doc.ref.path }, MAX_MESSAGE_ATTEMPTS);
+  // Polls, because the emulator resends a listener's whole result after every change.
+  async function pollNewMessages() {
+    const seenPaths = new Set<string>();
+    while (!isStopped) {
+      const recent = db
+        .collectionGroup('messages')
+        .where('sentAt', '>', inMinutes(-POLL_WINDOW_MINUTES));
+      for (const { ref } of (await recent.select().get()).docs) {
+        if (seenPaths.has(ref.path)) continue;
+        seenPaths.add(ref.path);
+        scheduleTrigger('message', { path: ref.path }, MAX_MESSAGE_ATTEMPTS);
+      }
+      await sleep(POLL_INTERVAL_MS);
     }
-  });
+  }
+  const polling = pollNewMessages();
 
   const unsubscribeAgents = db.collection(paths.agents(workspaceId)).onSnapshot((snapshot) => {
     for (const { doc } of snapshot.docChanges()) {
@@ -68,7 +81,8 @@ export function startTriggerDispatcher(workspaceId: string, functionsUrl: string
 
   async function stopDispatcher() {
     clearInterval(sweepTimer);
-    unsubscribeMessages();
+    isStopped = true;
+    await polling;
     unsubscribeAgents();
     await Promise.all(pendingTriggers);
   }

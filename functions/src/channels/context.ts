@@ -11,9 +11,10 @@ import {
 import type { Channel } from '../../../domain/fields';
 import { paths } from '../../../domain/paths';
 import { Workspace } from '../../../domain/workspace';
+import { getCustomerRefs } from '../ingest/customerRecords';
 import { db } from '../shared/firebase';
 import { HttpRefusal } from '../shared/http';
-import { workspaceIdOf } from '../shared/ids';
+import { customerIdOf, workspaceIdOf } from '../shared/ids';
 import { toStored, type Stored } from '../shared/records';
 
 export interface ChannelAccount<C extends Channel> {
@@ -27,6 +28,7 @@ export interface ChannelAccount<C extends Channel> {
 
 export interface ChannelContext<C extends Channel> extends ChannelAccount<C> {
   workspace: Workspace;
+  customerSnapshots: DocumentSnapshot[];
 }
 
 /** The documents of an account, for a caller that reads them along with others. */
@@ -60,19 +62,28 @@ export async function findAccount<C extends Channel>(
   return toAccount(workspaceId, channel, await db.getAll(...accountRefs(workspaceId, channel)));
 }
 
-/** All that a channel's route needs, in one round trip. */
-export async function channelContext<C extends Channel>(
+/**
+ * Reads all that a route needs in one round trip. `unverifiedUserId` only selects documents to
+ * prefetch: ingest uses them if the verified message is from the same customer.
+ */
+export async function loadChannelContext<C extends Channel>(
   request: Request,
   channel: C,
+  unverifiedUserId?: unknown,
 ): Promise<ChannelContext<C>> {
   const workspaceId = workspaceIdOf(String(request.params.workspaceCode));
-  const [workspaceSnapshot, ...accountSnapshots] = await db.getAll(
+  const customerRefs =
+    typeof unverifiedUserId === 'string'
+      ? getCustomerRefs(workspaceId, customerIdOf(workspaceId, channel, unverifiedUserId))
+      : [];
+  const [workspaceSnapshot, ...snapshots] = await db.getAll(
     db.doc(paths.workspace(workspaceId)),
+    ...customerRefs,
     ...accountRefs(workspaceId, channel),
   );
   const workspace = toStored(Workspace, workspaceSnapshot)?.data;
   if (!workspace) throw new HttpRefusal(404, 'unknown_workspace', 'No such workspace');
-  const account = toAccount(workspaceId, channel, accountSnapshots);
+  const account = toAccount(workspaceId, channel, snapshots.slice(customerRefs.length));
   if (!account?.enabled) throw new HttpRefusal(403, 'channel_off', 'This channel is switched off');
-  return { ...account, workspace };
+  return { ...account, workspace, customerSnapshots: snapshots.slice(0, customerRefs.length) };
 }

@@ -9,10 +9,8 @@ export async function receiveOn(
   context: ChannelContext<Channel>,
   inbound: Omit<Inbound, 'channel'>,
 ): Promise<Reception> {
-  const reception = await receiveMessage(context.workspace, {
-    ...inbound,
-    channel: context.channel,
-  });
+  const { workspace, channel, customerSnapshots } = context;
+  const reception = await receiveMessage(workspace, { ...inbound, channel }, customerSnapshots);
   await noteMessage(context);
   return reception;
 }

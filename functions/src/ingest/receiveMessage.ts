@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { isReopenable, type Conversation } from '../../../domain/conversation';
 import { LIMITS } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
@@ -11,7 +12,7 @@ import { HttpRefusal } from '../shared/http';
 import { customerIdOf, derivedId, inboundMessageIdOf } from '../shared/ids';
 import { customerAfter } from './arrival';
 import type { Inbound, InboundContent, Reception } from './inbound';
-import { latestRecords, rememberConversation } from './latestRecords';
+import { readCustomerRecords, rememberConversation } from './customerRecords';
 import { storeMessage } from './storeMessage';
 
 function checkContent(content: InboundContent): void {
@@ -31,7 +32,11 @@ function goesOn(conversation: Conversation, now: Date): boolean {
 }
 
 /** Stores a customer's message once, then looks for an agent. It resolves only when it is stored. */
-export async function receiveMessage(workspace: Workspace, inbound: Inbound): Promise<Reception> {
+export async function receiveMessage(
+  workspace: Workspace,
+  inbound: Inbound,
+  prefetched: DocumentSnapshot[] = [],
+): Promise<Reception> {
   const { channel, channelUserId, channelMessageId, part, content } = inbound;
   checkContent(content);
   const workspaceId = workspace.id;
@@ -51,7 +56,8 @@ export async function receiveMessage(workspace: Workspace, inbound: Inbound): Pr
       };
     }
 
-    const { known, latest } = await latestRecords(workspaceId, customerId);
+    const snapshots = retries === 0 ? prefetched : [];
+    const { known, latest } = await readCustomerRecords(workspaceId, customerId, snapshots);
     if (known?.data.blocked) return { outcome: 'blocked' };
     const now = new Date();
     const continued = latest && goesOn(latest.data, now) ? latest.data : null;

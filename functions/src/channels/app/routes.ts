@@ -4,7 +4,7 @@ import { LIMITS } from '../../../../domain/limits';
 import { rateConversation, Rating } from '../../ratings/rateConversation';
 import { checkedJson, rawBody } from '../../shared/http';
 import { customerIdOf } from '../../shared/ids';
-import { channelContext } from '../context';
+import { loadChannelContext } from '../context';
 import { postedMessage } from '../postedMessage';
 import { receiveOn } from '../receiveOn';
 import { verifiedWebhookId } from './signature';
@@ -36,7 +36,7 @@ export const appRoutes = Router({ mergeParams: true });
 
 appRoutes.post('/', async (request, response) => {
   const body = rawBody(request, LIMITS.imageRequestBytes);
-  const context = await channelContext(request, 'app');
+  const context = await loadChannelContext(request, 'app', request.body?.userId);
   const channelMessageId = verifiedWebhookId(context.secrets.secret, request.headers, body);
   const {
     userId: channelUserId,
@@ -51,7 +51,7 @@ appRoutes.post('/', async (request, response) => {
 
 appRoutes.post('/ratings', async (request, response) => {
   const body = rawBody(request);
-  const { workspaceId, secrets } = await channelContext(request, 'app');
+  const { workspaceId, secrets } = await loadChannelContext(request, 'app');
   verifiedWebhookId(secrets.secret, request.headers, body);
   const { userId, ...rating } = checkedJson(AppRating, body);
   await rateConversation(workspaceId, customerIdOf(workspaceId, 'app', userId), rating);

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import * as v from 'valibot';
 import { checkedJson, rawBody } from '../../shared/http';
 import type { ChannelAdapter } from '../adapter';
-import { channelContext } from '../context';
+import { loadChannelContext } from '../context';
 import { receiveOn } from '../receiveOn';
 import { downloadImage, testConnection } from './api';
 import { sendToQq } from './send';
@@ -18,7 +18,7 @@ const routes = Router({ mergeParams: true });
 
 routes.post('/', async (request, response) => {
   const body = rawBody(request);
-  const context = await channelContext(request, 'qq');
+  const context = await loadChannelContext(request, 'qq', request.body?.d?.author?.user_openid);
   const { appSecret } = context.secrets;
   const { op, t: type, d: data } = checkedJson(Envelope, body);
 

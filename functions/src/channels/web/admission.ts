@@ -2,8 +2,8 @@ import type { Request, Response } from 'express';
 import { bearerToken } from '../../shared/bearer';
 import { HttpRefusal } from '../../shared/http';
 import { customerIdOf } from '../../shared/ids';
-import { channelContext, type ChannelContext } from '../context';
-import { readToken, type Identity } from './visitorToken';
+import { loadChannelContext, type ChannelContext } from '../context';
+import { decodeToken, readToken, type Identity } from './visitorToken';
 
 export interface Visitor extends Identity, ChannelContext<'web'> {
   customerId: string;
@@ -13,9 +13,10 @@ export interface Visitor extends Identity, ChannelContext<'web'> {
 export async function admitOrigin(
   request: Request,
   response: Response,
+  unverifiedVisitorId?: string,
 ): Promise<ChannelContext<'web'>> {
   response.vary('Origin').set('Cache-Control', 'no-store');
-  const context = await channelContext(request, 'web');
+  const context = await loadChannelContext(request, 'web', unverifiedVisitorId);
   const origin = request.get('Origin');
   if (origin === undefined) return context;
   if (!context.settings.allowedOrigins.includes(origin)) {
@@ -26,8 +27,11 @@ export async function admitOrigin(
 }
 
 export async function admitVisitor(request: Request, response: Response): Promise<Visitor> {
-  const context = await admitOrigin(request, response);
-  const identity = await readToken(context.workspaceId, bearerToken(request));
+  const token = bearerToken(request);
+  const isNewMessage = request.method === 'POST' && request.path === '/messages';
+  const unverifiedVisitorId = isNewMessage ? decodeToken(token)?.visitorId : undefined;
+  const context = await admitOrigin(request, response, unverifiedVisitorId);
+  const identity = await readToken(context.workspaceId, token);
   const customerId = customerIdOf(context.workspaceId, 'web', identity.visitorId);
   return { ...context, ...identity, customerId };
 }

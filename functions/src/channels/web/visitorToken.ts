@@ -11,6 +11,7 @@ import { findRecord } from '../../shared/records';
 const Identity = v.object({ visitorId: Id, displayName: orNull(v.string()) });
 export type Identity = v.InferOutput<typeof Identity>;
 
+const IdentityJson = v.pipe(v.string(), v.parseJson(), Identity);
 const SigningKey = v.object({ key: v.string() });
 
 // A workspace's key is made once and never changes.
@@ -37,12 +38,20 @@ export function issueToken(workspaceId: string, displayName: string | null): Pro
   return tokenFor(workspaceId, Buffer.from(JSON.stringify(identity)).toString('base64url'));
 }
 
+/** Does not verify the signature. Returns null for a malformed payload. */
+export function decodeToken(token: string): Identity | null {
+  const [payload = ''] = token.split('.');
+  const result = v.safeParse(IdentityJson, Buffer.from(payload, 'base64url').toString());
+  return result.success ? result.output : null;
+}
+
 export async function readToken(workspaceId: string, token: string): Promise<Identity> {
   const [payload = ''] = token.split('.');
   const given = Buffer.from(token);
   const expected = Buffer.from(await tokenFor(workspaceId, payload));
-  if (given.length !== expected.length || !timingSafeEqual(given, expected)) {
+  const identity = decodeToken(token);
+  if (!identity || given.length !== expected.length || !timingSafeEqual(given, expected)) {
     throw new HttpRefusal(401, 'invalid_token', 'Send a token from POST /web/visitors');
   }
-  return v.parse(Identity, JSON.parse(Buffer.from(payload, 'base64url').toString()));
+  return identity;
 }

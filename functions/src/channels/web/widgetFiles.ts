@@ -5,7 +5,7 @@ import cors from 'cors';
 import { Router, type Request, type Response } from 'express';
 import { readableOn } from '../../../../domain/readableColor';
 import type { ChatSettings, WidgetLook } from '../../../../domain/webChat';
-import { channelContext } from '../context';
+import { loadChannelContext } from '../context';
 import { admitOrigin } from './admission';
 import { isAway } from './status';
 
@@ -27,7 +27,7 @@ function sendScript(request: Request, response: Response, script: string, cachin
 export const widgetFiles = Router({ mergeParams: true });
 
 widgetFiles.get('/widget.js', cors(), async (request, response) => {
-  const { color } = (await channelContext(request, 'web')).settings;
+  const { color } = (await loadChannelContext(request, 'web')).settings;
   const look: WidgetLook = { color, onColor: readableOn(color) };
   const script = `{let LOOK=${JSON.stringify(look)};${await builtScript('loader.js')}}`;
   sendScript(request, response, script, 'public, max-age=300');

@@ -3,7 +3,7 @@ import { wechatParts } from '../../../../domain/replyBudget';
 import { rawBody } from '../../shared/http';
 import type { ChannelAdapter, Outbound, OutboundContent } from '../adapter';
 import { atMostOnce } from '../atMostOnce';
-import { channelContext, type ChannelAccount } from '../context';
+import { loadChannelContext, type ChannelAccount } from '../context';
 import { ChannelFault } from '../fault';
 import { receiveOn } from '../receiveOn';
 import { withToken } from '../tokens';
@@ -17,14 +17,14 @@ type Account = ChannelAccount<'wechat'>;
 const routes = Router({ mergeParams: true });
 
 routes.get('/', async (request, response) => {
-  const { secrets } = await channelContext(request, 'wechat');
+  const { secrets } = await loadChannelContext(request, 'wechat');
   const echo = answerHandshake(secrets.token, request.query);
   response.type('text/plain').set('x-content-type-options', 'nosniff').send(echo);
 });
 
 routes.post('/', async (request, response) => {
   const body = rawBody(request).toString();
-  const context = await channelContext(request, 'wechat');
+  const context = await loadChannelContext(request, 'wechat', request.query.openid);
   const message = openPush({ ...context.settings, ...context.secrets }, request.query, body);
   const inbound = toInbound(parseXml(message));
   if (inbound) await receiveOn(context, inbound);

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ENTRY_KINDS, scopeOf, SCOPES } from '../../domain/library';
 import { openDetail, useOpenDetailId, usePaneVisible, useShortcut } from '../navigation';
@@ -38,7 +38,7 @@ export function LibraryScreen(): ReactElement {
   const searchField = useRef<TextInput>(null);
   useShortcut('search', () => searchField.current?.focus(), usePaneVisible());
 
-  const found = useFoundEntries(kind, query, category);
+  const found = useFoundEntries(kind, useDeferredValue(query), category);
   const shown = useMemo(() => found.filter((entry) => scopeOf(entry) === scope), [found, scope]);
   const elsewhere = found.length - shown.length;
 

@@ -19,6 +19,7 @@ const READERS: [path: string, readers: string[]][] = [
   [paths.token(SHOP, 'wechat'), []],
   [paths.receipt(SHOP, 'one'), []],
   [paths.lease(SHOP, THREAD), []],
+  [paths.shelf(SHOP, 'one'), []],
   [paths.rateCounter(SHOP, 'one'), []],
   [`${paths.searchIndex(SHOP)}/one`, []],
   [`${paths.workspace(SHOP)}/unknown/one`, []],

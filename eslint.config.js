@@ -42,7 +42,8 @@ module.exports = defineConfig(
     rules: {
       eqeqeq: 'error',
       'max-lines': ['error', 300],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's SCC pass is repeated for every file, which triples the run time.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       // The compiler checks these, without parsing every dependency again.
       'import/default': 'off',

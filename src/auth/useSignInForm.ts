@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import * as v from 'valibot';
@@ -6,6 +5,7 @@ import { Refusal } from '../../domain/refusals';
 import { sendPasswordEmail, signIn, Unreachable } from '../sync';
 import { definePreference } from '../sync/preferences';
 import { useSessionStore } from '../sync/session';
+import { createFormResolver } from '../ui/formResolver';
 import { authErrorText } from './authErrorText';
 import { text } from './i18n';
 
@@ -43,7 +43,7 @@ function whySignedOut(): Notice | undefined {
 
 export function useSignInForm(): SignInForm {
   const { control, getValues, handleSubmit, setFocus, setValue, trigger } = useForm({
-    resolver: valibotResolver(Credentials),
+    resolver: createFormResolver(Credentials),
     defaultValues: { code: '', email: '', password: '' },
   });
   const [notice, setNotice] = useState(whySignedOut);

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { saveChannel, type ChannelRecord } from '../../domain/channels';
@@ -8,6 +7,7 @@ import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { call, useConnection } from '../sync';
 import { CardsScreen } from '../team/CardsScreen';
 import { Button, Card, confirm, toast } from '../ui';
+import { createFormResolver } from '../ui/formResolver';
 import { AddressCard } from './AddressCard';
 import { SecretField, SettingField } from './ChannelFields';
 import { formSchema, secretNames, settingNames, typedValues } from './channelForm';
@@ -27,7 +27,7 @@ export function ChannelEditor({ channel, record }: Props): ReactElement {
   const common = useCommonText();
   const online = useConnection((connection) => connection.online);
   const form = useForm({
-    resolver: valibotResolver(formSchema(channel, record)),
+    resolver: createFormResolver(formSchema(channel, record)),
     values: typedValues(channel, record?.settings),
     resetOptions: { keepDirtyValues: true },
   });

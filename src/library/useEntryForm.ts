@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { Refusal } from '../../domain/refusals';
 import { errorText } from '../i18n';
 import { call } from '../sync';
 import { haptics, toast } from '../ui';
+import { createFormResolver } from '../ui/formResolver';
 import { text } from './i18n';
 
 interface Options {
@@ -34,7 +34,7 @@ export function useEntryForm({ id, scope, values, onSaved }: Options): EntryForm
   const form = useForm<Draft>({
     values,
     resetOptions: { keepDirtyValues: true },
-    resolver: valibotResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onChange',
   });
   const { dirtyFields, isSubmitting, errors } = form.formState;

@@ -1,6 +1,10 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '../../domain/callables';
 import { authPersistence } from './authPersistence';
@@ -17,9 +21,11 @@ export function connectFirebase({
   functionsUrl = `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
 }: FirebaseConfig): FirebaseServices {
   const app = initializeApp(options);
+  // The default LRU collector keeps every visited thread in memory.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    db: getFirestore(app),
+    db: initializeFirestore(app, { localCache }),
     functions: getFunctions(app, FUNCTIONS_REGION),
     functionsUrl,
   };

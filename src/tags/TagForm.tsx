@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import type { Tag } from '../../domain/workspace';
 import { errorText, useCommonText } from '../i18n';
 import { call } from '../sync';
 import { Button, FormField } from '../ui';
+import { createFormResolver } from '../ui/formResolver';
 import { useText } from './i18n';
 
 interface Props {
@@ -20,7 +20,7 @@ export function TagForm({ tag, onSaved }: Props): ReactElement {
   const common = useCommonText();
   const { control, handleSubmit, reset, setError, formState } = useForm<TagDraft>({
     defaultValues: { name: tag?.name ?? '' },
-    resolver: valibotResolver(TagDraft),
+    resolver: createFormResolver(TagDraft),
   });
 
   const save = handleSubmit(async ({ name }) => {

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { commonText, errorText } from '../i18n';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { call, sendPasswordEmail, useConnection, useSession } from '../sync';
 import { Button, confirm, FormField, Text, toast } from '../ui';
+import { createFormResolver } from '../ui/formResolver';
 import { CardsScreen } from './CardsScreen';
 import { forSupervisors } from './forSupervisors';
 import { text, useText } from './i18n';
@@ -31,7 +31,7 @@ function Invite(): ReactElement {
   const online = useConnection((connection) => connection.online);
   const [sent, setSent] = useState(false);
   const { control, handleSubmit, setError, setFocus, formState } = useForm<Invitation>({
-    resolver: valibotResolver(Invitation),
+    resolver: createFormResolver(Invitation),
     defaultValues: { displayName: '', email: '', role: 'agent' },
   });
   const { isDirty, isSubmitting } = formState;

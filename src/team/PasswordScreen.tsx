@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -6,6 +5,7 @@ import { authErrorText } from '../auth/authErrorText';
 import { goBack } from '../navigation';
 import { AuthFailure, changePassword, useConnection } from '../sync';
 import { Button, FormField, Text, toast } from '../ui';
+import { createFormResolver } from '../ui/formResolver';
 import { CardsScreen } from './CardsScreen';
 import { useText } from './i18n';
 
@@ -29,7 +29,7 @@ export function PasswordScreen(): ReactElement {
   const t = useText();
   const online = useConnection((connection) => connection.online);
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: valibotResolver(PasswordChange),
+    resolver: createFormResolver(PasswordChange),
     defaultValues: { current: '', next: '', repeat: '' },
   });
   const lengthRule = t('password.length', { least: SHORTEST_PASSWORD });

@@ -38,12 +38,12 @@ module.exports = defineConfig(
   globalIgnores(['.work', '**/.expo', '**/dist', 'functions/lib', 'ios', 'android']),
   expo,
   {
+    settings: { 'import/cache': { lifetime: Infinity }, 'import/ignore': ['node_modules'] },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       eqeqeq: 'error',
       'max-lines': ['error', 300],
-      // The rule's SCC pass is repeated for every file, which triples the run time.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       // The compiler checks these, without parsing every dependency again.
       'import/default': 'off',

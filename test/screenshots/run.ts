@@ -78,10 +78,7 @@ async function loadDemoSupervisor() {
 
 runCommand(async () => {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const stopServices = await startTogether([
-    startBackend({ name: 'screenshots' }),
-    serveApp({ minify: false }),
-  ]);
+  const stopServices = await startTogether([startBackend({ name: 'screenshots' }), serveApp()]);
   const browser = await chromium.launch(launchOptions);
   try {
     const supervisor = await loadDemoSupervisor();

@@ -6,7 +6,7 @@ import { saveIndexUsage } from '../indexes/usage';
 import { serveApp } from './serveApp';
 
 export default async function setup() {
-  const stop = await startTogether([startBackend({ name: 'e2e' }), serveApp({ minify: false })]);
+  const stop = await startTogether([startBackend({ name: 'e2e' }), serveApp()]);
   await warmFunctions('ingest', 'enterWorkspace');
   return () => saveIndexUsage('e2e').finally(stop);
 }

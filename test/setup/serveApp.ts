@@ -26,19 +26,13 @@ function sourceFingerprint() {
 }
 
 /** Exports the dev entry for the web, unless the last export is current, and serves it. */
-export async function serveApp({ minify }: { minify: boolean }) {
+export async function serveApp() {
   await requireFreePorts(['app']);
-  const root = fromWork(minify ? 'web-minified' : 'web');
+  const root = fromWork('web');
   const stamp = path.join(root, 'fingerprint');
   const fingerprint = sourceFingerprint();
   if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== fingerprint) {
-    await expoExport('dev', [
-      '-p',
-      'web',
-      '--output-dir',
-      root,
-      ...(minify ? [] : ['--no-minify']),
-    ]);
+    await expoExport('dev', ['-p', 'web', '--output-dir', root]);
     writeFileSync(stamp, fingerprint);
   }
   const app = express()

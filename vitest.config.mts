@@ -5,7 +5,11 @@ function project(name: string, options: TestProjectInlineConfiguration['test'] =
 }
 
 // Generous limits: they end a hung test, and must never fail a slow machine.
-const timeouts = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 20_000 } } };
+const timeouts = {
+  testTimeout: 90_000,
+  hookTimeout: 90_000,
+  expect: { poll: { timeout: 20_000 } },
+};
 
 export default defineConfig({
   test: {

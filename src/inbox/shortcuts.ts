@@ -1,5 +1,5 @@
 import type { Conversation } from '../../domain/conversation';
-import { openConversation, useOpenDetailId, useShortcut } from '../navigation';
+import { openConversation, getOpenDetailId, useShortcut } from '../navigation';
 import { toast } from '../ui';
 import { accept } from './actions';
 import { text } from './i18n';
@@ -8,10 +8,8 @@ import { useInbox } from './store';
 
 /** Next and previous, for any list of conversations. */
 export function useListShortcuts(rows: Conversation[], reveal: (row: Conversation) => void): void {
-  const openId = useOpenDetailId();
-
   function move(step: 1 | -1): void {
-    const row = neighbour(rows, openId, step);
+    const row = neighbour(rows, getOpenDetailId(), step);
     if (!row) return;
     openConversation(row.id);
     reveal(row);
@@ -22,10 +20,8 @@ export function useListShortcuts(rows: Conversation[], reveal: (row: Conversatio
 }
 
 export function useQueueShortcuts(): void {
-  const openId = useOpenDetailId();
-
   useShortcut('nextUnread', () => {
-    const unread = nextUnread(useInbox.getState().mine ?? [], openId);
+    const unread = nextUnread(useInbox.getState().mine ?? [], getOpenDetailId());
     if (unread) openConversation(unread.id);
     else toast(text('action.nothingUnread'));
   });

@@ -28,6 +28,10 @@ export function useOpenDetailId(): string | undefined {
   return useDetails(({ details }) => details.at(-1)?.id);
 }
 
+export function getOpenDetailId(): string | undefined {
+  return useDetails.getState().details.at(-1)?.id;
+}
+
 /** The first path segment of the screen that a tab has open, so that a menu can mark its row. */
 export function useOpenSection(): string {
   return useDetails(({ details }) => sectionOf(details[0]?.name));

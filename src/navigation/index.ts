@@ -1,5 +1,6 @@
 export {
   closeDetail,
+  getOpenDetailId,
   goBack,
   openConversation,
   openDetail,

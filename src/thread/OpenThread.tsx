@@ -17,6 +17,18 @@ import { useSoughtMessage } from './useSoughtMessage';
 
 const NO_MESSAGES: Message[] = [];
 
+interface VisibilityEffectsProps {
+  conversation: Conversation;
+  isLatestShown: boolean;
+}
+
+/** A separate component, so that showing or hiding a thread does not re-render all of it. */
+function VisibilityEffects({ conversation, isLatestShown }: VisibilityEffectsProps): null {
+  useMarkRead(conversation, isLatestShown);
+  useAnnouncements(conversation, useRecent(conversation.id));
+  return null;
+}
+
 interface Props {
   conversation: Conversation;
   /** The message to scroll to, from a link or a search hit. */
@@ -32,11 +44,13 @@ export function OpenThread({ conversation, targetMessageId }: Props): ReactEleme
   const recent = useRecent(id);
   const sought = useSoughtMessage(id, targetMessageId);
   const [lastSeenId, setLastSeenId] = useState<string>();
-  useMarkRead(conversation, lastSeenId === lastCustomerMessageId);
-  useAnnouncements(conversation, recent);
 
   return (
     <Screen header={<ThreadHeader conversation={conversation} lastSeenMessageId={lastSeenId} />}>
+      <VisibilityEffects
+        conversation={conversation}
+        isLatestShown={lastSeenId === lastCustomerMessageId}
+      />
       <OfflineStrip />
       <ConversationTags conversation={conversation} />
       <View style={styles.fill}>

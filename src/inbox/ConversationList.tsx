@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import type { Conversation } from '../../domain/conversation';
 import { refresh } from '../sync';
 import { useBottomInset, useTheme } from '../ui';
+import { ListCell } from '../ui/ListCell';
 import { useListShortcuts } from './shortcuts';
 
 // The list would otherwise hold its first row in place, and hide a new one above it.
@@ -32,6 +33,7 @@ export function ConversationList(props: Props): ReactElement {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       keyExtractor={idOf}
       getItemType={stateOf}

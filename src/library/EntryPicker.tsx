@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { scopeOf, type Entry, type EntryKind } from '../../domain/library';
 import { EmptyState, SearchField, Sheet, space, useWide } from '../ui';
+import { ListCell } from '../ui/ListCell';
 import { CategoryFilter } from './CategoryFilter';
 import { KIND_ICONS } from './entryLook';
 import { EntryRow } from './EntryRow';
@@ -85,6 +86,7 @@ function Choices({ kind, open, conversation, onInsert, onClose }: Props): ReactE
         )}
       </View>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         data={found}
         keyExtractor={(entry) => entry.id}

@@ -16,6 +16,7 @@ import {
   Segmented,
   useBottomInset,
 } from '../ui';
+import { ListCell } from '../ui/ListCell';
 import { entryHref, exportEntries, newEntryHref } from './actions';
 import { CategoryFilter } from './CategoryFilter';
 import { ChipRow } from './ChipRow';
@@ -106,6 +107,7 @@ export function LibraryScreen(): ReactElement {
         />
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           key={`${kind} ${scope} ${category}`}
           data={shown}
           keyExtractor={(entry) => entry.id}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { errorText } from '../i18n';
 import { reconnect, useConnection } from '../sync';
 import { Button, EmptyState, ErrorState, Loading, space, Text, useBottomInset } from '../ui';
+import { ListCell } from '../ui/ListCell';
 import { HitRow } from './HitRow';
 import { useText } from './i18n';
 import { useMessageSearch, type MessageSearch } from './useMessageSearch';
@@ -55,6 +56,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={search.hits}
       keyExtractor={(hit) => hit.messageId}
       keyboardShouldPersistTaps="handled"

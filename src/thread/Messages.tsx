@@ -13,6 +13,7 @@ import type { Conversation } from '../../domain/conversation';
 import type { Message } from '../../domain/message';
 import { useUnsent } from '../outbox';
 import { useSession } from '../sync';
+import { ListCell } from '../ui/ListCell';
 import { useText } from './i18n';
 import { JumpToNewest } from './JumpToNewest';
 import { MessageActions } from './MessageActions';
@@ -101,6 +102,7 @@ export function Messages({
       <ConversationContext value={conversation}>
         <View style={styles.fill} onLayout={keepUp}>
           <FlashList
+            CellRendererComponent={ListCell}
             ref={list}
             role="group"
             aria-label={t('messages')}

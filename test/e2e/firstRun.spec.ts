@@ -128,7 +128,8 @@ test('a team goes from an empty project to a report, a dismissal and an erasure'
 
     await clickAndConfirm(supervisorPage, 'Erase customer', 'Erase for good');
 
-    await expect.poll(() => documentsMentioning(CUSTOMER_TEXT_PATTERN)).toEqual([]);
+    await expect(supervisorPage.getByText('Customer erased').first()).toBeVisible();
+    expect(await documentsMentioning(CUSTOMER_TEXT_PATTERN)).toEqual([]);
     await expect.poll(() => storedText(supervisorPage)).not.toMatch(CUSTOMER_TEXT_PATTERN);
     await expect(supervisorPage.getByText(CUSTOMER_TEXT_PATTERN)).toHaveCount(0);
   });

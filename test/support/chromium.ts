@@ -4,8 +4,7 @@ import { findProgram } from '../../scripts/findProgram';
 /** With no browser named or on PATH, Playwright uses the one that it installs itself. */
 export const launchOptions: LaunchOptions = {
   executablePath:
-    process.env.CHROMIUM_PATH ??
-    findProgram('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'),
+    process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome'),
   args: [
     '--disable-gpu',
     '--disable-quic',

@@ -5,15 +5,17 @@ import { Refusal } from '../../../domain/refusals';
 const MOST_ATTEMPTS = 40;
 const LONGEST_PAUSE_MS = 400;
 
-const LOST_RACE: unknown[] = [
+const RETRYABLE_CODES: unknown[] = [
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ABORTED,
   GrpcStatus.NOT_FOUND,
+  // The commit may have been applied. The next attempt reads first, so it applies nothing twice.
+  GrpcStatus.UNKNOWN,
 ];
 
-function lostRace(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && LOST_RACE.includes(error.code);
+function isRetryable(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && RETRYABLE_CODES.includes(error.code);
 }
 
 /**
@@ -27,7 +29,7 @@ export async function untilUncontested<Result>(
     try {
       return await attempt(retries);
     } catch (error) {
-      if (!lostRace(error)) throw error;
+      if (!isRetryable(error)) throw error;
       if (retries === MOST_ATTEMPTS) throw Object.assign(new Refusal('busy'), { cause: error });
       await sleep(Math.random() * Math.min(LONGEST_PAUSE_MS, 20 * 2 ** retries));
     }

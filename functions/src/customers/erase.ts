@@ -64,7 +64,9 @@ async function eraseConversation(workspaceId: string, conversationId: string): P
 export async function runErasure(workspaceId: string, erasureId: string, now: Date): Promise<void> {
   const path = paths.erasure(workspaceId, erasureId);
   const { conversationIds, customerId } = (await requireRecord(Erasure, path)).data;
-  for (const id of conversationIds) await eraseConversation(workspaceId, id);
+  for (const id of conversationIds) {
+    await untilUncontested(() => eraseConversation(workspaceId, id));
+  }
 
   await untilUncontested(async () => {
     const { data, ref, unchanged } = await requireRecord(Erasure, path);

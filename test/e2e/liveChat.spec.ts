@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { agentAccepts } from '../support/customer';
 import { test as base, expect } from '../support/fixtures';
 import { conversationsOf } from '../support/stored';
@@ -19,12 +20,17 @@ const test = base.extend<{ widget: Awaited<ReturnType<typeof openShopChat>> }>({
   },
 });
 
-test('each side sees the other typing', async ({ widget, thread }) => {
-  await widget.field.pressSequentially('so');
-  await expect(thread.page.getByText('typing…')).toBeVisible();
+/** A typing signal is not retried, so one keystroke is not guaranteed to show the indicator. */
+async function typeUntilVisible(input: Locator, indicator: Locator) {
+  await expect(async () => {
+    await input.press('a');
+    await expect(indicator).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 60_000 });
+}
 
-  await thread.input.pressSequentially('OK');
-  await expect(widget.panel.getByRole('img', { name: 'Agent is typing' })).toBeVisible();
+test('each side sees the other typing', async ({ widget, thread }) => {
+  await typeUntilVisible(widget.field, thread.page.getByText('typing…'));
+  await typeUntilVisible(thread.input, widget.panel.getByRole('img', { name: 'Agent is typing' }));
 });
 
 test('a private note does not reach the widget', async ({ widget, thread }) => {

@@ -50,6 +50,8 @@ test('pushes reach the phone from sign-in to sign-out', async ({ team, phone, de
     await customerWrites(workspace, 'Omar', 'Me too');
     await expect(page.getByText('New message from Omar')).toBeVisible();
     await expect(page.getByText('New message from Lin', { exact: true })).toHaveCount(0);
+    // Lin's thread must be marked read before it closes. Omar's two messages stay unread.
+    await expect.poll(() => badge).toBe(2);
     await button(page, 'Open').click();
     await expect(messages).toContainText('Me too');
     await expect.poll(() => badge).toBe(0);
